@@ -1,0 +1,21 @@
+const node = (name) => ({
+  displayName: name,
+  testMatch: [`<rootDir>/__tests__/${name}/**/*.test.ts`],
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // These packages ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(.*/)?(cookie|content-disposition)/)'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/seed.ts'],
+});
+
+const phone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/app/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['<rootDir>/__tests__/support/nativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/seed.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [node('core'), node('server'), node('dev'), node('recordings'), phone('ios'), phone('android')],
+};
