@@ -1,0 +1,33 @@
+import { administer } from '../../dev/server/databases';
+import { startServer } from '../support/server';
+
+test('/health reports the database, and answers 503 while it is away', async () => {
+  const server = await startServer();
+  expect((await server.get('/health')).json()).toMatchObject({ database: 'up', asOf: '2027-01-12T12:00:00-08:00' });
+
+  const { name } = server.database;
+  await administer(`alter database ${name} allow_connections false`);
+  await administer(`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`);
+  const down = await server.get('/health');
+  expect([down.statusCode, down.json().database]).toEqual([503, 'down']);
+
+  await administer(`alter database ${name} allow_connections true`);
+  expect((await server.get('/health')).statusCode).toBe(200);
+});
+
+test.each([
+  ['/nowhere', 404, 'not_found'],
+  ['/%E0%A4%A', 400, 'bad_request'],
+])('%s gets the one error shape', async (url, status, code) => {
+  const reply = await (await startServer()).get(url);
+  expect([reply.statusCode, reply.json()]).toEqual([status, { error: { code, message: expect.any(String) } }]);
+});
+
+test('a caller past the rate limit gets 429 and is told when to return', async () => {
+  const server = await startServer({ overrides: { requestsPerMinute: 2 } });
+  await server.get('/health');
+  await server.get('/health');
+  const third = await server.get('/health');
+  expect([third.statusCode, third.json().error.code]).toEqual([429, 'rate_limited']);
+  expect(Number(third.headers['retry-after'])).toBeGreaterThan(0);
+});

@@ -1,0 +1,1 @@
+jest.mock('@maplibre/maplibre-react-native', () => ({}));

@@ -1,0 +1,3 @@
+import type { WireFeed } from '../operator';
+
+export const sampleCameras: WireFeed = () => undefined;

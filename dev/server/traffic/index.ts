@@ -1,0 +1,3 @@
+import type { WireFeed } from '../operator';
+
+export const sampleTraffic: WireFeed = () => undefined;

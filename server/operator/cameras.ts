@@ -1,0 +1,7 @@
+import type { OperatorSettings } from './http';
+
+export type CameraFeed = object;
+
+export function createCameraFeed(_settings: OperatorSettings): CameraFeed {
+  return {};
+}

@@ -1,0 +1,100 @@
+import type { Point, RouteId } from '@dockward/core';
+
+/** One departure towards one destination. On the triangle, a departure that serves two has a row for each. */
+export interface TimetableRow {
+  departTerminalId: number;
+  arriveTerminalId: number;
+  scheduledDepart: Date;
+  /** The direction's usual time, or the one that the row's note gives. */
+  crossingMin: number;
+  vesselId: number | null;
+  vesselName: string | null;
+  /** The boat's slot on its route: the "#1" of bulletins. It outlasts a swap of boats. */
+  vesselPosition: number | null;
+  takesCars: boolean;
+  note: string | null;
+}
+
+export interface VesselReport extends Point {
+  id: number;
+  name: string;
+  headingDeg: number;
+  speedKn: number;
+  inService: boolean;
+  atDock: boolean;
+  routeId: RouteId | null;
+  position: number | null;
+  departingTerminalId: number | null;
+  departingTerminalName: string | null;
+  arrivingTerminalId: number | null;
+  arrivingTerminalName: string | null;
+  scheduledDepart: Date | null;
+  leftDock: Date | null;
+  eta: Date | null;
+  updatedAt: Date;
+}
+
+export interface SpaceReport {
+  departTerminalId: number;
+  /** The destinations that share this count. */
+  arriveTerminalIds: number[];
+  scheduledDepart: Date;
+  vesselId: number | null;
+  capacity: number;
+  /** From 0 to `capacity`; null when the count is hidden, missing or not live. */
+  spacesLeft: number | null;
+  cancelled: boolean;
+}
+
+/** A boat as a bulletin names it: by slot, by name, or (with neither) every boat of the route. */
+export interface NamedBoat {
+  position: number | null;
+  name: string | null;
+}
+
+export type BulletinEffect =
+  /** `minutes` is the low end of the range; 0 means back on schedule. */
+  | { kind: 'behind'; boat: NamedBoat; minutes: number }
+  /** With no `arriveTerminalId`, every destination of that departure. */
+  | {
+      kind: 'cancelled' | 'reinstated';
+      departTerminalId: number;
+      arriveTerminalId: number | null;
+      scheduledDepart: Date;
+    }
+  /** 0 minutes withdraws a wait. With no `arriveTerminalId`, every destination on the bulletin's routes. */
+  | { kind: 'wait'; terminalId: number; arriveTerminalId: number | null; minutes: number };
+
+export interface BulletinReport {
+  id: string;
+  routeIds: RouteId[];
+  /** Plain text, like `text`. */
+  title: string;
+  text: string;
+  publishedAt: Date;
+  /** Empty when the wording is doubtful. */
+  effects: BulletinEffect[];
+}
+
+export interface PastDeparture {
+  vesselName: string;
+  departTerminalId: number;
+  arriveTerminalId: number | null;
+  scheduledDepart: Date;
+  leftDock: Date;
+  eta: Date | null;
+}
+
+/** The ferry operator's feeds in our own terms. A call rejects when its feed hangs, fails or sends nonsense. */
+export interface FerryFeeds {
+  /** Every direction of a route on one service day. */
+  timetable(routeId: RouteId, date: string): Promise<TimetableRow[]>;
+  /** The whole fleet. */
+  vessels(): Promise<VesselReport[]>;
+  /** Sailings from our terminals. A terminal that publishes no count has no rows. */
+  space(): Promise<SpaceReport[]>;
+  /** Those that touch our routes. */
+  bulletins(): Promise<BulletinReport[]>;
+  /** One boat's departures from our terminals between two calendar dates, both included. */
+  history(vesselName: string, from: string, to: string): Promise<PastDeparture[]>;
+}

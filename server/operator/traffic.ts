@@ -1,0 +1,7 @@
+import type { OperatorSettings } from './http';
+
+export type TrafficFeeds = object;
+
+export function createTrafficFeeds(_settings: OperatorSettings): TrafficFeeds {
+  return {};
+}
