@@ -34,13 +34,13 @@ export interface Server extends Omit<Scheduler, 'drain'> {
 export async function createServer(services: ServerServices): Promise<Server> {
   const { ferries, cameras, driveTimes, dataDir, push, requestsPerMinute, ...base } = services;
   const forecaster = await createForecaster(base, ferries);
-  const board = await createSailings(base, ferries, forecaster.foresee);
+  const board = await createSailings(base, ferries, forecaster.addForecasts);
   const transit = await createTransit(base, dataDir);
 
   // In the order that data flows, which is the order that `catchUp` runs their jobs in.
   const subjects: Subject[] = [
     board,
-    forecaster.learnFrom(board),
+    forecaster.createSubject(board),
     createCameras(base, cameras),
     createDrive(base, driveTimes),
     transit,

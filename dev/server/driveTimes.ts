@@ -15,7 +15,7 @@ export function standInDriveTimes(): StandInDriveTimes {
   const standIn: StandInDriveTimes = {
     fixedMin: null,
     extraMin: 0,
-    async driveTime(origin, terminalId, at, now) {
+    async getDriveTime(origin, terminalId, at, now) {
       const distanceKm = (metresBetween(origin, terminalById(terminalId).entrance) * 1.2) / 1000;
       const minutes = (standIn.fixedMin ?? distanceKm + 2) + standIn.extraMin;
       return {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Clock } from '@dockward/core';
 import { pino } from 'pino';
 
-import { sampleCameras } from './cameras';
+import { registerCameraRoutes } from './cameras';
 import { type DevDatabase, throwawayDatabase } from './databases';
 import { type StandInDriveTimes, standInDriveTimes } from './driveTimes';
 import { livelyFerries } from './ferries';
@@ -13,7 +13,7 @@ import { seedHistory } from './history';
 import { type OperatorStandIn, startOperator, type WireFeed } from './operator';
 import { seedPlaces } from './places';
 import { createPushRelay, type PushRelay } from './push';
-import { sampleTraffic } from './traffic';
+import { registerTrafficRoutes } from './traffic';
 import { seedTransit } from './transit';
 import { outsideSources } from '../../server/outside';
 import { createServer, type Server, type ServerServices } from '../../server/server';
@@ -44,7 +44,7 @@ export async function createSampleServer(options: SampleOptions): Promise<Sample
   const { clock, seed = [], ferries = livelyFerries(clock.now()) } = options;
   const database = options.database ?? (await throwawayDatabase());
   const dataDir = await mkdtemp(join(tmpdir(), 'dockward-'));
-  const operator = await startOperator(clock, [ferries, sampleCameras, sampleTraffic]);
+  const operator = await startOperator(clock, [ferries, registerCameraRoutes, registerTrafficRoutes]);
   const outside = outsideSources({ ...operator.settings, timeoutMs: options.operatorTimeoutMs }, dataDir);
 
   const seeders: Record<SampleData, (now: Date) => Promise<void>> = {
@@ -65,7 +65,7 @@ export async function createSampleServer(options: SampleOptions): Promise<Sample
     push: relay.channel,
     ...options.overrides,
   });
-  relay.routes(server.api);
+  relay.registerRoutes(server.api);
 
   return {
     ...server,

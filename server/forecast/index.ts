@@ -1,13 +1,13 @@
 import type { FerryFeeds } from '../operator/feeds';
-import type { Board, Foresee } from '../sailings';
+import type { AddForecasts, SailingBoard } from '../sailings';
 import type { Base, Subject } from '../subject';
 
 export interface Forecaster {
-  foresee: Foresee;
-  /** The jobs that log the board's departures, backfill the log and learn from it. */
-  learnFrom(board: Board): Subject;
+  addForecasts: AddForecasts;
+  /** Creates the jobs that log departures from `board`, backfill the log and train the model. */
+  createSubject(board: SailingBoard): Subject;
 }
 
 export async function createForecaster(_base: Base, _ferries: FerryFeeds): Promise<Forecaster> {
-  return { foresee: (sailings) => sailings, learnFrom: () => ({}) };
+  return { addForecasts: (sailings) => sailings, createSubject: () => ({}) };
 }

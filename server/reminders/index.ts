@@ -1,12 +1,12 @@
 import type { PushChannel } from '@dockward/core';
 
 import type { DriveTimes } from '../drive';
-import type { Board } from '../sailings';
+import type { SailingBoard } from '../sailings';
 import type { Base, Subject } from '../subject';
 import type { TransitPlanner } from '../transit';
 
 export interface ReminderSources {
-  board: Board;
+  board: SailingBoard;
   driveTimes: DriveTimes;
   transit: TransitPlanner;
 }

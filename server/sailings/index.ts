@@ -3,16 +3,20 @@ import type { RouteId, Sailing, SailingsReply, Vessel } from '@dockward/core';
 import type { FerryFeeds } from '../operator/feeds';
 import type { Base, Subject } from '../subject';
 
-/** The one board of sailings, as of the latest polls. Reading it costs nothing and calls no one. */
-export interface Board {
-  day(routeId: RouteId, date: string): SailingsReply | undefined;
-  sailing(id: string): Sailing | undefined;
-  vessels(): Vessel[];
+/** In-memory view of all sailings and vessels as of the latest polls. Reads do no I/O. */
+export interface SailingBoard {
+  getDay(routeId: RouteId, date: string): SailingsReply | undefined;
+  getSailing(id: string): Sailing | undefined;
+  getVessels(): Vessel[];
 }
 
-/** Fills in `forecast` and `fillHistory` on one route's sailings of one day, and changes nothing else. */
-export type Foresee = (sailings: Sailing[], vessels: Vessel[], now: Date) => Sailing[];
+/** Returns `sailings` (one route, one service date) with `forecast` and `fillHistory` set and all else unchanged. */
+export type AddForecasts = (sailings: Sailing[], vessels: Vessel[], now: Date) => Sailing[];
 
-export async function createSailings(_base: Base, _ferries: FerryFeeds, _foresee: Foresee): Promise<Board & Subject> {
-  return { day: () => undefined, sailing: () => undefined, vessels: () => [] };
+export async function createSailings(
+  _base: Base,
+  _ferries: FerryFeeds,
+  _addForecasts: AddForecasts,
+): Promise<SailingBoard & Subject> {
+  return { getDay: () => undefined, getSailing: () => undefined, getVessels: () => [] };
 }

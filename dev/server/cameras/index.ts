@@ -1,3 +1,3 @@
 import type { WireFeed } from '../operator';
 
-export const sampleCameras: WireFeed = () => undefined;
+export const registerCameraRoutes: WireFeed = () => undefined;

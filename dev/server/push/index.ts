@@ -5,9 +5,9 @@ import type { Api } from '../../../server/http/api';
 /** The server's half of the local push channel. It holds sends until the dev app collects them. */
 export interface PushRelay {
   channel?: PushChannel;
-  routes(api: Api): void;
+  registerRoutes(api: Api): void;
 }
 
 export function createPushRelay(): PushRelay {
-  return { routes: () => undefined };
+  return { registerRoutes: () => undefined };
 }

@@ -1,3 +1,3 @@
 import type { WireFeed } from '../operator';
 
-export const sampleTraffic: WireFeed = () => undefined;
+export const registerTrafficRoutes: WireFeed = () => undefined;
