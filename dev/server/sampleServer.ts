@@ -8,7 +8,7 @@ import { pino } from 'pino';
 import { registerCameraRoutes } from './cameras';
 import { type DevDatabase, throwawayDatabase } from './databases';
 import { type StandInDriveTimes, standInDriveTimes } from './driveTimes';
-import { livelyFerries } from './ferries';
+import { createSimulatedFerries } from './ferries';
 import { seedHistory } from './history';
 import { type OperatorStandIn, startOperator, type WireFeed } from './operator';
 import { seedPlaces } from './places';
@@ -22,7 +22,7 @@ export type SampleData = 'transit' | 'places' | 'history';
 
 export interface SampleOptions {
   clock: Clock;
-  /** Defaults to the lively fleet. */
+  /** Defaults to the simulated fleet. */
   ferries?: WireFeed;
   /** Defaults to a throwaway one. Either way it is closed with the server. */
   database?: DevDatabase;
@@ -41,7 +41,7 @@ export interface SampleServer extends Server {
 
 /** The real server on PostgreSQL, with a stand-in for everything outside it. No job has run yet. */
 export async function createSampleServer(options: SampleOptions): Promise<SampleServer> {
-  const { clock, seed = [], ferries = livelyFerries(clock.now()) } = options;
+  const { clock, seed = [], ferries = createSimulatedFerries(clock.now()) } = options;
   const database = options.database ?? (await throwawayDatabase());
   const dataDir = await mkdtemp(join(tmpdir(), 'dockward-'));
   const operator = await startOperator(clock, [ferries, registerCameraRoutes, registerTrafficRoutes]);

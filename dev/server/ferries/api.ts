@@ -1,7 +1,7 @@
 import { ServiceDate, shiftDate } from '@dockward/core';
 import type { FastifyRequest } from 'fastify';
 
-import { serviceDate } from '../../../server/pacific';
+import { pacificIso, serviceDate } from '../../../server/pacific';
 import { STAND_IN_ACCESS_CODE, type WireFeed } from '../operator';
 
 const POSTED_DAYS = 120;
@@ -39,6 +39,15 @@ class Refused {
 
 const isDate = (text: string) => ServiceDate.safeParse(text).success;
 const american = (date: string) => new Date(date).toLocaleDateString('en-US', { timeZone: 'UTC' });
+
+/** A vessel name as a segment of the history path. */
+export const formatVesselSegment = (vessel: string) => vessel.replaceAll(' ', '');
+
+/** Whether the Pacific calendar date of `time` is in the inclusive range. */
+export function isBetweenDates(time: Date, from: string, to: string): boolean {
+  const date = pacificIso(time).slice(0, 10);
+  return date >= from && date <= to;
+}
 
 function schedule(replies: FerryReplies, { date, route }: Request['params'], now: Date): unknown {
   const today = serviceDate(now);

@@ -1,10 +1,9 @@
 import { compareAsc } from 'date-fns/compareAsc';
 
-import { ferryApi } from './api';
+import { ferryApi, isBetweenDates, formatVesselSegment } from './api';
 import { FLEET, type VesselName } from './fleet';
 import { alertRow, historyRow, terminalComboRow, terminalSpaceRow, vesselRow } from './wireRows';
 import type { FerryWorld } from './world';
-import { pacificTime } from '../../../server/pacific';
 import type { WireFeed } from '../operator';
 
 const inOrder = <Row extends { at: Date }>(rows: Row[]) => rows.toSorted((a, b) => compareAsc(a.at, b.at));
@@ -23,11 +22,10 @@ export function serveWorld(world: FerryWorld): WireFeed {
     },
     alerts: (now) => world.notices(now).map(alertRow),
     history(name, from, to, now) {
-      const vessel = (Object.keys(FLEET) as VesselName[]).find((each) => each.replaceAll(' ', '') === name);
+      const vessel = (Object.keys(FLEET) as VesselName[]).find((each) => formatVesselSegment(each) === name);
       if (!vessel) return [];
-      const [start, end] = [pacificTime(from, 0), pacificTime(to, 24 * 60)];
       return inOrder(world.crossings(vessel, from, to))
-        .filter(({ at, leftDock }) => at >= start && at < end && leftDock <= now)
+        .filter(({ at, leftDock }) => isBetweenDates(at, from, to) && leftDock <= now)
         .map(historyRow);
     },
   });
