@@ -12,9 +12,11 @@ export * from './model/query';
 export * from './model/reminders';
 export * from './model/rider';
 export * from './model/sailings';
+export * from './model/tracking';
 export * from './model/transit';
 export * from './model/vessels';
 
+export * from './rules/bulletinEffects';
 export * from './rules/connection';
 export * from './rules/delay';
 export * from './rules/departure';
@@ -24,3 +26,5 @@ export * from './rules/leaveEarly';
 export * from './rules/odds';
 export * from './rules/plan';
 export * from './rules/space';
+export * from './rules/spaceSeries';
+export * from './rules/tracking';

@@ -1,22 +1,127 @@
-import type { RouteId, Sailing, SailingsReply, Vessel } from '@dockward/core';
+import {
+  parseSailingId,
+  planningDates,
+  RouteId,
+  type Sailing,
+  type SailingsReply,
+  type SourceStatus,
+  type Vessel,
+} from '@dockward/core';
 
+import { recordBulletins } from './bulletins';
+import { recordFleet } from './departures';
+import { registerSailingRoutes } from './routes';
+import { type AddForecasts, createSnapshot, type Snapshot } from './snapshot';
+import { recordSpaces } from './spaces';
+import { loadState, pruneState, saveState } from './state';
+import { createTimetablePoller, type RefreshPolicy } from './timetables';
+import type { Job } from '../jobs';
 import type { FerryFeeds } from '../operator/feeds';
+import { serviceDate } from '../pacific';
+import { createSource } from '../source';
 import type { Base, Subject } from '../subject';
+
+export type { AddForecasts } from './snapshot';
+
+const VESSEL_INTERVAL_MS = 10_000;
+const FEED_INTERVAL_MS = 60_000;
+const SAVE_INTERVAL_MS = 10_000;
+const CURRENT_DAY_POLICY: RefreshPolicy = { refreshMin: 5, retryMin: 1 };
+const FUTURE_DAY_POLICY: RefreshPolicy = { refreshMin: 60, retryMin: 5 };
 
 /** In-memory view of all sailings and vessels as of the latest polls. Reads do no I/O. */
 export interface SailingBoard {
+  /** Covers the previous service day and the planning days. Undefined if the timetable has never loaded. */
   getDay(routeId: RouteId, date: string): SailingsReply | undefined;
   getSailing(id: string): Sailing | undefined;
   getVessels(): Vessel[];
 }
 
-/** Returns `sailings` (one route, one service date) with `forecast` and `fillHistory` set and all else unchanged. */
-export type AddForecasts = (sailings: Sailing[], vessels: Vessel[], now: Date) => Sailing[];
+/** Healthy if all of `statuses` are, and as old as the oldest. */
+function combineStatuses(statuses: SourceStatus[]): SourceStatus {
+  const getFetchedMs = ({ fetchedAt }: SourceStatus) => (fetchedAt ? Date.parse(fetchedAt) : 0);
+  const [oldest] = statuses.toSorted((a, b) => getFetchedMs(a) - getFetchedMs(b));
+  return { fetchedAt: oldest?.fetchedAt ?? null, healthy: statuses.every(({ healthy }) => healthy) };
+}
 
 export async function createSailings(
-  _base: Base,
-  _ferries: FerryFeeds,
-  _addForecasts: AddForecasts,
+  { db, clock, log }: Base,
+  ferries: FerryFeeds,
+  addForecasts: AddForecasts,
 ): Promise<SailingBoard & Subject> {
-  return { getDay: () => undefined, getSailing: () => undefined, getVessels: () => [] };
+  const state = await loadState(db);
+  const timetables = createTimetablePoller(state, ferries);
+  const sources = { vessels: createSource(), space: createSource(), bulletins: createSource() };
+  let snapshot: Snapshot | undefined;
+
+  const getLiveStatuses = () => ({
+    vessels: sources.vessels.status(),
+    space: sources.space.status(),
+    bulletins: sources.bulletins.status(),
+  });
+
+  function getSnapshot(): Snapshot {
+    snapshot ??= createSnapshot(
+      state,
+      { ...getLiveStatuses(), getTimetableStatus: timetables.getStatus },
+      addForecasts,
+      clock.now(),
+    );
+    return snapshot;
+  }
+
+  /** A failed poll invalidates the snapshot too: the source's health has changed and its data has aged. */
+  function createPollJob(name: string, everyMs: number, poll: Job['run']): Job {
+    return { name, everyMs, run: (now) => poll(now).finally(() => (snapshot = undefined)) };
+  }
+
+  const jobs: Job[] = [
+    createPollJob('current timetables', FEED_INTERVAL_MS, (now) =>
+      timetables.pollDate(serviceDate(now), CURRENT_DAY_POLICY, now),
+    ),
+    createPollJob('future timetables', FEED_INTERVAL_MS, async (now) => {
+      // A failure ends this run. The next run skips the failed date until its retry is due.
+      for (const date of planningDates(serviceDate(now)).slice(1))
+        await timetables.pollDate(date, FUTURE_DAY_POLICY, now);
+    }),
+    createPollJob('bulletins', FEED_INTERVAL_MS, (now) =>
+      sources.bulletins.attempt(now, async () =>
+        recordBulletins(state, await ferries.bulletins(), sources.bulletins.status().fetchedAt, now),
+      ),
+    ),
+    createPollJob('space', FEED_INTERVAL_MS, (now) =>
+      sources.space.attempt(now, async () => recordSpaces(state, await ferries.space(), now)),
+    ),
+    createPollJob('vessels', VESSEL_INTERVAL_MS, (now) =>
+      sources.vessels.attempt(now, async () => recordFleet(state, await ferries.vessels(), now)),
+    ),
+    {
+      name: 'save sailings',
+      everyMs: SAVE_INTERVAL_MS,
+      async run(now) {
+        pruneState(state, now);
+        await saveState(state);
+      },
+    },
+  ];
+
+  const getDay: SailingBoard['getDay'] = (routeId, date) => getSnapshot().getSailingsReply(routeId, date);
+
+  return {
+    getDay,
+    getSailing(id) {
+      const key = parseSailingId(id);
+      return key && getDay(key.direction.routeId, key.date)?.sailings.find((sailing) => sailing.id === id);
+    },
+    getVessels: () => getSnapshot().getVesselsReply().vessels,
+    jobs,
+    routes: (api) => registerSailingRoutes(api, clock, getSnapshot),
+    sources() {
+      const today = serviceDate(clock.now());
+      const timetable = combineStatuses(RouteId.options.map((routeId) => timetables.getStatus(routeId, today)));
+      return { timetable, ...getLiveStatuses() };
+    },
+    close: () =>
+      saveState(state).catch((error: unknown) => log.warn({ reason: String(error) }, 'Final save of sailings failed')),
+  };
 }

@@ -1,0 +1,59 @@
+import {
+  directionBetween,
+  INITIAL_DEPARTURE_STATE,
+  isCancelledByBulletin,
+  MAX_DELAY_MIN,
+  RouteId,
+  type TrackedSailing,
+  trackFleet,
+} from '@dockward/core';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+
+import { listRouteEffects } from './bulletins';
+import { type BoardState, getDayKey, type TimetableEntry } from './state';
+import { MISSING_COUNT_LIMIT } from './timetables';
+import type { VesselReport } from '../operator/feeds';
+import { serviceDate } from '../pacific';
+
+/** The service dates that vessels can be operating: the current one and, around 03:00, the adjacent one. */
+export function listActiveDates(now: Date): string[] {
+  return [...new Set([-MAX_DELAY_MIN, MAX_DELAY_MIN].map((minutes) => serviceDate(addMinutes(now, minutes))))];
+}
+
+/** One day's timetable entries, joined with their cancellations and departure states. */
+export function listTrackedSailings(
+  state: BoardState,
+  routeId: RouteId,
+  date: string,
+): (TimetableEntry & TrackedSailing)[] {
+  const effects = listRouteEffects(state, routeId);
+  const entries = state.timetables.get(getDayKey(routeId, date))?.entries ?? [];
+  return entries.map((entry) => {
+    const departure = state.departures.get(entry.id) ?? INITIAL_DEPARTURE_STATE;
+    const isRemoved = entry.missingCount >= MISSING_COUNT_LIMIT && !departure.leftDock;
+    const isFlagged = state.spaces.get(entry.id)?.cancelled ?? false;
+    return { state: departure, cancelled: isRemoved || isFlagged || isCancelledByBulletin(entry, effects), ...entry };
+  });
+}
+
+/** Stores one poll's positions, and updates the departure states from them. */
+export function recordFleet(state: BoardState, reports: VesselReport[], now: Date): void {
+  if (reports.length === 0 && state.fleet.length > 0) throw new Error('The vessels reply is empty');
+
+  state.fleet = reports.map((report) => ({
+    ...report,
+    // The terminals take precedence, because a Seattle vessel can be listed on both of Seattle's routes.
+    routeId: directionBetween(report.departingTerminalId, report.arrivingTerminalId)?.routeId ?? report.routeId,
+    // A timestamp in the future would keep the position fresh after the feed has stopped.
+    updatedAt: min([report.updatedAt, now]),
+  }));
+
+  for (const routeId of RouteId.options) {
+    const routeSailings = listActiveDates(now).flatMap((date) => listTrackedSailings(state, routeId, date));
+    const routeFleet = state.fleet.filter((vessel) => vessel.routeId === routeId);
+    const { sailings, trackedAt } = trackFleet(routeSailings, routeFleet, now);
+    for (const sailing of sailings) state.departures.set(sailing.id, sailing.state);
+    for (const [id, time] of trackedAt) state.trackedAt.set(id, time);
+  }
+}

@@ -1,0 +1,70 @@
+import {
+  FILL_WINDOW_MIN,
+  makeSailingId,
+  minutesBetween,
+  recordSpaceReading,
+  type Sailing,
+  type SpaceGap,
+  type SpaceSample,
+  type SpaceSeries,
+} from '@dockward/core';
+
+import type { BoardState } from './state';
+import type { SpaceReport } from '../operator/feeds';
+import { pacificIso, serviceDate } from '../pacific';
+
+type SpaceFields = Pick<Sailing, 'driveUpSpacesTotal' | 'driveUpSpacesLeft' | 'spacesUpdatedAt' | 'spaceGap'>;
+
+/** Adds one poll's counts. A sailing that `reports` omits keeps its last count. */
+export function recordSpaces({ spaces }: BoardState, reports: SpaceReport[], now: Date): void {
+  const seenDirections = new Set<string>();
+  for (const report of reports.toSorted((a, b) => a.scheduledDepart.getTime() - b.scheduledDepart.getTime())) {
+    const { departTerminalId, scheduledDepart } = report;
+    for (const arriveTerminalId of report.arriveTerminalIds) {
+      const id = makeSailingId(serviceDate(scheduledDepart), departTerminalId, arriveTerminalId, scheduledDepart);
+      const directionId = `${departTerminalId}-${arriveTerminalId}`;
+      const reading = { ...report, isNextSailing: !seenDirections.has(directionId) };
+      spaces.set(id, recordSpaceReading(spaces.get(id), reading, now));
+      if (!report.cancelled) seenDirections.add(directionId);
+    }
+  }
+}
+
+/** The terminals that the feed has listed since the previous service day. One reply omits those closed for the night. */
+export function findPublishingTerminals({ timetables, spaces }: BoardState): Set<number> {
+  const terminalIds = new Set<number>();
+  for (const { entries } of timetables.values()) {
+    for (const { id, departTerminalId } of entries) if (spaces.has(id)) terminalIds.add(departTerminalId);
+  }
+  return terminalIds;
+}
+
+/** Why a sailing that the space feed has never listed has no count. */
+export function explainUnlisted(terminalId: number, publishingTerminals: Set<number>, isFutureDay: boolean): SpaceGap {
+  if (publishingTerminals.size > 0 && !publishingTerminals.has(terminalId)) return 'notPublished';
+  return isFutureDay ? 'notStarted' : 'unreported';
+}
+
+export function buildSpaceFields(series: SpaceSeries | undefined, unlistedGap: SpaceGap): SpaceFields {
+  const noCount = { driveUpSpacesTotal: series?.capacity ?? 0, driveUpSpacesLeft: null, spacesUpdatedAt: null };
+  if (!series) return { ...noCount, spaceGap: unlistedGap };
+
+  const newest = series.samples.at(-1);
+  if (!newest) return { ...noCount, spaceGap: 'unreported' };
+  if (!series.counting) return { ...noCount, spaceGap: 'notStarted' };
+  return {
+    driveUpSpacesTotal: series.capacity,
+    driveUpSpacesLeft: newest.spacesLeft,
+    spacesUpdatedAt: pacificIso(newest.at),
+    spaceGap: null,
+  };
+}
+
+/** Only the samples that the fill rate reads, to keep replies small. */
+export function buildSamples(sailingId: string, series: SpaceSeries | undefined): SpaceSample[] {
+  const newest = series?.samples.at(-1);
+  if (!series?.counting || !newest) return [];
+  return series.samples
+    .filter(({ at }) => minutesBetween(at, newest.at) <= FILL_WINDOW_MIN)
+    .map(({ at, spacesLeft }) => ({ sailingId, at: pacificIso(at), spacesLeft }));
+}
