@@ -6,11 +6,18 @@ import { IsoTime } from '../time';
 export const Place = Point.extend({ id: z.string(), label: z.string(), createdAt: IsoTime });
 export type Place = z.infer<typeof Place>;
 
-export const PlacesQuery = z.object({ q: z.string().trim().min(2).max(200) });
+export const MIN_PLACE_QUERY_LENGTH = 2;
+export const MAX_PLACE_QUERY_LENGTH = 200;
+
+export const PlacesQuery = z.object({ q: z.string().trim().min(MIN_PLACE_QUERY_LENGTH).max(MAX_PLACE_QUERY_LENGTH) });
 export type PlacesQuery = z.infer<typeof PlacesQuery>;
+
+export const PlaceKind = z.enum(['address', 'street', 'town', 'postcode', 'terminal', 'landmark', 'coordinates']);
+export type PlaceKind = z.infer<typeof PlaceKind>;
 
 export const PlaceMatch = Point.extend({
   id: z.string(),
+  kind: PlaceKind,
   label: z.string(),
   /** The exact house number is unknown, and this is the nearest one. */
   approximate: z.boolean(),

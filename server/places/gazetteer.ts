@@ -1,0 +1,63 @@
+import { readFileSync } from 'node:fs';
+
+import { metresBetween, type Point, type Terminal, TERMINALS } from '@dockward/core';
+import type { FeatureCollection, Point as PointGeometry } from 'geojson';
+
+import { createEntry, type Entry } from './entry';
+import { normalizeName } from './normalize';
+
+const CHART_NAMES_URL = new URL('../../assets/chart/layers/names.geojson', import.meta.url);
+
+/** The centres of towns that the chart labels only at their ferry terminals. */
+const TERMINAL_TOWNS: Record<string, Point> = {
+  Anacortes: { lat: 48.513, lon: -122.613 },
+  Bremerton: { lat: 47.567, lon: -122.633 },
+  Clinton: { lat: 47.978, lon: -122.356 },
+  Coupeville: { lat: 48.22, lon: -122.686 },
+  Edmonds: { lat: 47.811, lon: -122.377 },
+  'Friday Harbor': { lat: 48.534, lon: -123.017 },
+  Kingston: { lat: 47.799, lon: -122.498 },
+  Mukilteo: { lat: 47.945, lon: -122.305 },
+  'Port Townsend': { lat: 48.117, lon: -122.76 },
+  Seattle: { lat: 47.606, lon: -122.332 },
+};
+
+const TERMINAL_ALIASES: Record<string, string[]> = {
+  Seattle: ['Colman Dock', 'Pier 52'],
+  'Bainbridge Island': ['Winslow Ferry Terminal'],
+};
+
+function readChartTowns(): Entry[] {
+  const chartNames: FeatureCollection<PointGeometry, { name: string; kind: string }> = JSON.parse(
+    readFileSync(CHART_NAMES_URL, 'utf8'),
+  );
+  return chartNames.features
+    .filter(({ properties }) => properties.kind !== 'water')
+    .map(({ properties, geometry }) => {
+      const [lon = NaN, lat = NaN] = geometry.coordinates;
+      return createEntry('town', properties.name, '', { lat, lon });
+    });
+}
+
+/** One entry for each name of `terminal`, all with the same label. */
+function createTerminalEntries({ name, shortName, entrance }: Terminal): Entry[] {
+  const entry = createEntry('terminal', `${name} Ferry Terminal`, '', entrance);
+  const searchNames = [entry.name, name, shortName, `${shortName} Ferry Terminal`, ...(TERMINAL_ALIASES[name] ?? [])];
+  return searchNames.map((searchName) => ({
+    ...entry,
+    nameKey: normalizeName(searchName),
+    localityKey: normalizeName(name),
+  }));
+}
+
+const TOWNS = [
+  ...Object.entries(TERMINAL_TOWNS).map(([name, point]) => createEntry('town', name, '', point)),
+  ...readChartTowns(),
+];
+
+/** The entries that need no import. */
+export const BUILT_IN_ENTRIES: readonly Entry[] = [...TOWNS, ...TERMINALS.flatMap(createTerminalEntries)];
+
+export function findNearestTown(point: Point): Entry {
+  return TOWNS.reduce((nearest, town) => (metresBetween(point, town) < metresBetween(point, nearest) ? town : nearest));
+}

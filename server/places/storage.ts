@@ -1,0 +1,125 @@
+import { sql } from 'kysely';
+
+import type { HouseNumber } from './addressLine';
+import type { AddressPoint, Entry } from './entry';
+import { listIndexTerms } from './searchTerms';
+import type { Database } from '../db/database';
+import type { ProgressReporter } from '../imports/progress';
+
+export interface StoredEntry extends Entry {
+  id: number;
+}
+
+export interface StoredAddress extends AddressPoint {
+  streetId: number;
+}
+
+/** An entry to import. Only a street has addresses. */
+export interface ImportedEntry extends Entry {
+  addresses: AddressPoint[];
+}
+
+/** Bounds the work of a query made of the most common words. */
+const MAX_CANDIDATES = 5_000;
+const ENTRIES_PER_INSERT = 2_000;
+const ADDRESSES_PER_PROGRESS_REPORT = 250_000;
+
+const ENTRY_COLUMNS = sql`
+  id, kind, name, locality, name_key as "nameKey", locality_key as "localityKey", postcodes, lat, lon`;
+
+export async function findEntriesByTerms(db: Database, searchQuery: string): Promise<StoredEntry[]> {
+  const { rows } = await sql<StoredEntry>`
+    select ${ENTRY_COLUMNS} from place_entries
+    where search_terms @@ ${searchQuery}::tsquery
+    limit ${MAX_CANDIDATES}`.execute(db);
+  return rows;
+}
+
+export async function findStreetsWithNumber(db: Database, number: number): Promise<StoredEntry[]> {
+  const { rows } = await sql<StoredEntry>`
+    select ${ENTRY_COLUMNS} from place_entries
+    where id = any(array(select street_id from place_addresses where number = ${number}))
+    limit ${MAX_CANDIDATES}`.execute(db);
+  return rows;
+}
+
+/** For each street, the first address at or after `houseNumber` and the last one before it. */
+export async function findAdjacentAddresses(
+  db: Database,
+  streetIds: number[],
+  { number, suffix }: HouseNumber,
+): Promise<StoredAddress[]> {
+  const { rows } = await sql<StoredAddress>`
+    select street_id as "streetId", number, suffix, lat, lon
+    from unnest(${streetIds}::integer[]) as street (id), lateral (
+      (select * from place_addresses where street_id = street.id and (number, suffix) >= (${number}, ${suffix})
+        order by number, suffix limit 1)
+      union all
+      (select * from place_addresses where street_id = street.id and (number, suffix) < (${number}, ${suffix})
+        order by number desc, suffix desc limit 1)
+    ) as address`.execute(db);
+  return rows;
+}
+
+export async function findImportTime(db: Database): Promise<Date | null> {
+  const { rows } = await sql<{ imported_at: Date }>`select imported_at from place_imports`.execute(db);
+  return rows[0]?.imported_at ?? null;
+}
+
+async function insertEntries(db: Database, entries: ImportedEntry[], firstId: number): Promise<void> {
+  const entryRows = entries.map(({ addresses, ...entry }, index) => ({
+    ...entry,
+    id: firstId + index,
+    terms: listIndexTerms(entry.nameKey),
+  }));
+  await sql`
+    insert into place_entries (id, kind, name, locality, name_key, locality_key, postcodes, lat, lon, search_terms)
+    select id, kind, name, locality, "nameKey", "localityKey", postcodes, lat, lon, array_to_tsvector(terms)
+    from json_to_recordset(${JSON.stringify(entryRows)}) as entry (
+      id integer, kind text, name text, locality text, "nameKey" text, "localityKey" text, postcodes text,
+      lat float8, lon float8, terms text[]
+    )`.execute(db);
+
+  const addresses = entries.flatMap((entry) => entry.addresses);
+  await sql`
+    insert into place_addresses (street_id, number, suffix, lat, lon)
+    select * from unnest(
+      ${entries.flatMap((entry, index) => entry.addresses.map(() => firstId + index))}::integer[],
+      ${addresses.map(({ number }) => number)}::integer[],
+      ${addresses.map(({ suffix }) => suffix)}::text[],
+      ${addresses.map(({ lat }) => lat)}::float8[],
+      ${addresses.map(({ lon }) => lon)}::float8[]
+    )`.execute(db);
+}
+
+/** Replaces every stored place in one transaction, so lookups see the old data until the new is whole. */
+export async function replaceEntries(
+  db: Database,
+  entries: ImportedEntry[],
+  now: Date,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    // This lock makes a second import wait and lets readers through; `truncate` would block them.
+    await sql`
+      lock table place_imports in exclusive mode;
+      delete from place_imports;
+      delete from place_addresses;
+      delete from place_entries`.execute(transaction);
+
+    let unreportedAddressCount = 0;
+    for (let offset = 0; offset < entries.length; offset += ENTRIES_PER_INSERT) {
+      const batch = entries.slice(offset, offset + ENTRIES_PER_INSERT);
+      await insertEntries(transaction, batch, offset);
+      for (const { addresses } of batch) unreportedAddressCount += addresses.length;
+      if (unreportedAddressCount < ADDRESSES_PER_PROGRESS_REPORT) continue;
+      reportProgress(`Stored ${Math.floor((100 * (offset + batch.length)) / entries.length)}%`);
+      unreportedAddressCount = 0;
+    }
+
+    await sql`insert into place_imports (imported_at) values (${now})`.execute(transaction);
+    await sql`analyze place_entries, place_addresses`.execute(transaction);
+  });
+  // Until the replaced rows are vacuumed, every index scan has to step over them.
+  await sql`vacuum (truncate off) place_entries, place_addresses`.execute(db);
+}

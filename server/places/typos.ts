@@ -1,0 +1,21 @@
+const MIN_TYPO_WORD_LENGTH = 3;
+
+/** Numbers take no typo: 46th Street is not a misspelling of 45th Street. */
+export function canHaveTypo(spelling: string): boolean {
+  return spelling.length >= MIN_TYPO_WORD_LENGTH && !/^\d/.test(spelling);
+}
+
+/** `word` without each one of its letters. Two words one edit apart always share such a string, or one is the other's. */
+export function listDeletions(word: string): string[] {
+  return Array.from(word, (_letter, index) => word.slice(0, index) + word.slice(index + 1));
+}
+
+/** Whether at most one insertion, deletion, substitution or adjacent transposition turns `a` into `b`. */
+export function isWithinOneEdit(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let index = 0;
+  while (index < a.length && a[index] === b[index]) index += 1;
+  const haveEqualTails = (aOffset: number, bOffset: number) => a.slice(index + aOffset) === b.slice(index + bOffset);
+  const isTransposed = a[index] === b[index + 1] && a[index + 1] === b[index];
+  return haveEqualTails(1, 1) || haveEqualTails(1, 0) || haveEqualTails(0, 1) || (isTransposed && haveEqualTails(2, 2));
+}
