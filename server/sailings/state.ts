@@ -1,4 +1,11 @@
-import { type DepartureState, pruneSpaceSeries, RouteId, shiftDate, type SpaceSeries } from '@dockward/core';
+import {
+  type DepartureState,
+  PLANNING_DAYS,
+  pruneSpaceSeries,
+  RouteId,
+  shiftDate,
+  type SpaceSeries,
+} from '@dockward/core';
 import { z } from 'zod';
 
 import { loadPersistentMap, type PersistentMap } from './persistentMap';
@@ -123,12 +130,13 @@ function isObsolete({ withdrawnAt, effects }: BulletinRecord, oldestDate: string
   return [withdrawnAt, ...sailingTimes].every((time) => serviceDate(time) < oldestDate);
 }
 
-/** Removes expired samples, and everything that concerns only service days before the previous one. */
+/** Removes expired samples and bulletins, and all state outside the previous service day and the planning days. */
 export function pruneState({ timetables, departures, spaces, bulletins, trackedAt }: BoardState, now: Date): void {
   const oldestDate = shiftDate(serviceDate(now), -1);
+  const endDate = shiftDate(serviceDate(now), PLANNING_DAYS);
   for (const map of [timetables, departures, spaces, trackedAt]) {
     // Day keys and sailing ids both start with their service date.
-    for (const key of map.keys()) if (key < oldestDate) map.delete(key);
+    for (const key of map.keys()) if (key < oldestDate || key >= endDate) map.delete(key);
   }
   for (const [id, series] of spaces) spaces.set(id, pruneSpaceSeries(series, now));
   for (const [id, bulletin] of bulletins) if (isObsolete(bulletin, oldestDate)) bulletins.delete(id);

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import { type BoardState, getDayKey, type TimetableEntry } from './state';
 import type { FerryFeeds, TimetableRow } from '../operator/feeds';
-import { pacificIso } from '../pacific';
+import { pacificIso, serviceDate } from '../pacific';
 
 /** A sailing that this many consecutive timetables omit is cancelled. */
 export const MISSING_COUNT_LIMIT = 2;
@@ -52,7 +52,10 @@ export function createTimetablePoller(state: BoardState, ferries: FerryFeeds): T
     try {
       const rows = await ferries.timetable(routeId, date);
       const previous = state.timetables.get(key)?.entries ?? [];
-      if (rows.length === 0 && previous.length > 0) throw new Error(`The ${routeId} timetable for ${date} is empty`);
+      const hasNoService = rows.length === 0 && previous.length === 0;
+      if (!hasNoService && !rows.some(({ scheduledDepart }) => serviceDate(scheduledDepart) === date)) {
+        throw new Error(`The ${routeId} timetable has no sailing on ${date}`);
+      }
       state.timetables.set(key, { fetchedAt: now, entries: mergeEntries(previous, rows, date) });
       attempts.set(key, { at: now, healthy: true });
     } catch (error) {
