@@ -63,3 +63,15 @@ export const createWireSchedule = (departures, pair = {}) => ({
     },
   ],
 });
+
+/** A Seattle – Bainbridge bulletin published at 12:00. */
+export const createWireAlert = (fields = {}) => ({
+  BulletinID: 501,
+  AlertFullTitle: 'Sea/BI - Galley closed',
+  RouteAlertText: null,
+  BulletinText: null,
+  PublishDate: formatWireTime('12:00'),
+  AffectedRouteIDs: [5],
+  AllRoutesFlag: false,
+  ...fields,
+});

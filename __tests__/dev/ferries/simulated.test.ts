@@ -179,6 +179,25 @@ describe('space', () => {
   });
 });
 
+describe('bulletins', () => {
+  const fetchEffects = async (client) => (await client.bulletins()).flatMap(({ effects }) => effects);
+
+  test.each(NIGHTS)('for a day from %s, a future sailing is always cancelled', async (_, start) => {
+    const client = await startClient(start);
+    const results = await collectSamples(client, { stepMin: 50, hours: 24 }, async (now) =>
+      (await fetchEffects(client)).some((effect) => effect.kind === 'cancelled' && effect.scheduledDepart > now),
+    );
+    expect(results).not.toContain(false);
+  });
+
+  test('one vessel is reported behind schedule', async () => {
+    const effects = await fetchEffects(await startClient());
+    expect(effects.filter(({ kind }) => kind === 'behind')).toMatchObject([
+      { boat: { name: 'Puyallup' }, minutes: 15 },
+    ]);
+  });
+});
+
 describe('history', () => {
   test('matches the positions that were reported', async () => {
     const client = await startClient();

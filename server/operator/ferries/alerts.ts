@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import type { BulletinReport } from '../feeds';
 import { readReply, rowsOf } from '../wire';
+import { parseEffects } from './effects';
 import { Id, PlainText, RealDate } from './fields';
-import { routesNumbered } from './routes';
+import { isSingleRoute, routesNumbered } from './routes';
 
 const Alerts = rowsOf(
   z
@@ -34,14 +35,18 @@ export function readAlerts(body: unknown): BulletinReport[] {
 
     const { RouteAlertText: summary, BulletinText: details, PublishDate: publishedAt } = alert;
     const title = alert.AlertFullTitle || summary;
-    const isNews = addsToTitle(summary, title) && !squash(details).includes(squash(summary));
+    const includesSummary = addsToTitle(summary, title) && !squash(details).includes(squash(summary));
     return {
       id: String(alert.BulletinID),
       routeIds,
       title,
-      text: isNews ? `${summary}\n${details}`.trim() : details,
+      text: includesSummary ? `${summary}\n${details}`.trim() : details,
       publishedAt,
-      effects: [],
+      effects: parseEffects([title, summary, details].join('\n'), {
+        routeIds,
+        isSingleRoute: !alert.AllRoutesFlag && isSingleRoute(alert.AffectedRouteIDs),
+        publishedAt,
+      }),
     };
   });
 }

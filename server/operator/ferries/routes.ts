@@ -12,3 +12,13 @@ export const ROUTE_NUMBERS: Record<RouteId, number[]> = {
 export function routesNumbered(numbers: unknown[]): RouteId[] {
   return RouteId.options.filter((routeId) => ROUTE_NUMBERS[routeId].some((number) => numbers.includes(number)));
 }
+
+/** Triangle bulletins also carry this route number, which has no timetable. */
+const TRIANGLE_ALIAS = 29;
+
+/** Whether all of the operator's `routeNumbers` belong to the same covered route. */
+export function isSingleRoute(routeNumbers: unknown[]): boolean {
+  return Object.values<unknown[]>(ROUTE_NUMBERS).some((ownNumbers) =>
+    routeNumbers.every((number) => number === TRIANGLE_ALIAS || ownNumbers.includes(number)),
+  );
+}
