@@ -17,6 +17,7 @@ export * from './model/transit';
 export * from './model/vessels';
 
 export * from './rules/bulletinEffects';
+export * from './rules/advice';
 export * from './rules/connection';
 export * from './rules/delay';
 export * from './rules/departure';

@@ -10,13 +10,13 @@ import { deckOf } from './space';
 import type { DriveTime } from '../model/drive';
 import type { ErrorCode } from '../model/errors';
 import type { Terminal } from '../model/network';
-import type { TravelMode } from '../model/rider';
+import type { Prediction, TravelMode } from '../model/rider';
 import type { Sailing } from '../model/sailings';
 import type { TransitOption } from '../model/transit';
 
 const NEAR_TERMINAL_M = 200;
 
-const NO_ROUTE_CODES = ['outside_region', 'no_road_nearby', 'no_road_route'] as const satisfies ErrorCode[];
+export const NO_ROUTE_CODES = ['outside_region', 'no_road_nearby', 'no_road_route'] as const satisfies ErrorCode[];
 export type NoRouteCode = (typeof NO_ROUTE_CODES)[number];
 
 /** These refusals are answers about the start point, not failures: asking again gives the same. */
@@ -24,11 +24,13 @@ export function isNoRouteCode(code: string): code is NoRouteCode {
   return NO_ROUTE_CODES.some((known) => known === code);
 }
 
-/** What is known of the way from the rider's start point to the terminal. */
+/** The available data on travel from the start point to the terminal. */
 export type Travel =
   | { kind: 'needsStart' }
   | { kind: 'unknown' }
   | { kind: 'noRoute'; code: NoRouteCode }
+  /** Fallback from a stored prediction, used when no route can be fetched. */
+  | ({ kind: 'cached' } & Pick<Prediction, 'travelMin' | 'leaveBy'>)
   | { kind: 'drive'; drive: DriveTime }
   | { kind: 'transit'; options: readonly TransitOption[]; chosen: TransitOption | null };
 
@@ -39,14 +41,14 @@ export interface Trip {
   bufferMin: number;
 }
 
-interface Way {
+interface TravelTiming {
   leaveBy: Date;
   travelMin: number;
   traffic: DriveTime['traffic'] | null;
   connection: TransitOption | null;
 }
 
-export interface Planned extends Approach, Odds, Way {
+export interface Planned extends Approach, Odds, TravelTiming {
   state: 'planned';
   leaveEarly: LeaveEarly | null;
   /** A driver's odds with no count behind them. */
@@ -58,14 +60,14 @@ export type Plan =
   | { state: 'cancelled' | 'departed' | 'noCars' | 'needsStart' | 'travelUnknown' | 'noConnection' }
   | { state: 'noRoute'; code: NoRouteCode };
 
-function wayByRoad(drive: DriveTime, deadline: Date, bufferMin: number, now: Date): Way {
+function getDriveTiming(drive: DriveTime, deadline: Date, bufferMin: number, now: Date): TravelTiming {
   const travelMin = driveMinutes(drive, subMinutes(deadline, bufferMin), now);
   const leaveBy = leaveByFor(deadline, travelMin, bufferMin);
   const live = drive.liveUntil !== null && leaveBy <= new Date(drive.liveUntil);
   return { leaveBy, travelMin, traffic: live ? 'live' : 'typical', connection: null };
 }
 
-function wayByTransit(connection: TransitOption | undefined): Way | undefined {
+function getTransitTiming(connection: TransitOption | undefined): TravelTiming | undefined {
   if (!connection) return undefined;
   return {
     leaveBy: floorToMinute(connection.departAt),
@@ -75,7 +77,7 @@ function wayByTransit(connection: TransitOption | undefined): Way | undefined {
   };
 }
 
-/** Will the rider make this boat, and when must they leave? Screens and reminders both ask here. */
+/** Computes the odds and leave-by time for a trip at `now`. Shared by the screens and the reminder sweep. */
 export function planTrip({ sailing, mode, travel, bufferMin }: Trip, now: Date): Plan {
   const status = sailingStatus(sailing, now);
   if (status === 'cancelled' || status === 'departed') return { state: status };
@@ -84,30 +86,33 @@ export function planTrip({ sailing, mode, travel, bufferMin }: Trip, now: Date):
   if (travel.kind === 'unknown') return { state: 'travelUnknown' };
   if (travel.kind === 'noRoute') return { state: 'noRoute', code: travel.code };
 
-  const wayFor = (by: Date) =>
-    travel.kind === 'drive'
-      ? wayByRoad(travel.drive, by, bufferMin, now)
-      : wayByTransit(pickConnection(travel.options, travel.chosen, by, now));
+  const isDriving = mode === 'drive';
+  const getTiming = (arriveBy: Date): TravelTiming | undefined => {
+    if (travel.kind === 'drive') return getDriveTiming(travel.drive, arriveBy, bufferMin, now);
+    if (travel.kind === 'transit')
+      return getTransitTiming(pickConnection(travel.options, travel.chosen, arriveBy, now));
+    const leaveBy = isDriving ? leaveByFor(arriveBy, travel.travelMin, bufferMin) : new Date(travel.leaveBy);
+    return { leaveBy, travelMin: travel.travelMin, traffic: null, connection: null };
+  };
 
   const deadline = arrivalDeadline(sailing, mode);
-  const way = wayFor(deadline);
-  if (!way) return { state: 'noConnection' };
+  const timing = getTiming(deadline);
+  if (!timing) return { state: 'noConnection' };
 
-  const driving = mode === 'drive';
   const approach: Approach = {
     deadline,
-    travelMin: way.travelMin,
-    bufferMin: driving ? bufferMin : 0,
-    deck: driving ? deckOf(sailing) : null,
+    travelMin: timing.travelMin,
+    bufferMin: isDriving ? bufferMin : 0,
+    deck: isDriving ? deckOf(sailing) : null,
   };
-  const setOffFor = (by: Date) => wayFor(by)?.leaveBy;
+  const setOffFor = (arriveBy: Date) => getTiming(arriveBy)?.leaveBy;
   return {
     state: 'planned',
-    ...way,
+    ...timing,
     ...approach,
     ...currentOdds(approach, now),
-    leaveEarly: leaveEarly({ sailing, mode, approach, leaveBy: way.leaveBy, setOffFor }, now),
-    timeOnly: driving && !approach.deck,
+    leaveEarly: leaveEarly({ sailing, mode, approach, leaveBy: timing.leaveBy, setOffFor }, now),
+    timeOnly: isDriving && !approach.deck,
   };
 }
 
