@@ -1,0 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { useIsForeground } from './useIsForeground';
+
+/** True while the screen is focused and the app is in the foreground. Polling is allowed only then. */
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground;
+}

@@ -1,0 +1,95 @@
+import {
+  type Instant,
+  isStale,
+  metresBetween,
+  type Plan,
+  planTrip,
+  type Point,
+  type Prediction,
+  type Sailing,
+  type TransitOption,
+  type Travel,
+  type TravelMode,
+} from '@dockward/core';
+import { useShallow } from 'zustand/react/shallow';
+
+import { createTravelRequest } from './travelRequest';
+import { type Feed, useFeeds } from './useFeed';
+import { useServiceDate } from './useNow';
+import { PREDICTION_REFRESH_MS, type Schedule } from './useSchedule';
+import { useStartPoint } from './useStartPoint';
+import { useTravelMode } from './useTravelMode';
+import { useServices } from '../services/services';
+import { useSettingsStore } from '../store/settings';
+import { type TravelReply, travelStore } from '../store/travel';
+import { getConnectionKey, getPredictionKey, useTripStore } from '../store/trip';
+
+/** A stored prediction is used as a fallback only within this distance of its origin, in metres. */
+const PREDICTION_REUSE_DISTANCE_M = 1_500;
+
+export interface PlanResult {
+  sailing: Sailing;
+  mode: TravelMode;
+  plan: Plan;
+  /** The drive time or transit options behind `plan`. */
+  travel: Feed<TravelReply>;
+  /** Time of the oldest input if that is over 5 minutes old, otherwise null. */
+  staleSince: Date | null;
+}
+
+function isReusable(prediction: Prediction, origin: Point): boolean {
+  return metresBetween(origin, { lat: prediction.originLat, lon: prediction.originLon }) <= PREDICTION_REUSE_DISTANCE_M;
+}
+
+function resolveTravel(reply?: TravelReply, selected?: TransitOption, fallback?: Prediction): Travel {
+  if (reply?.kind === 'transit') return { kind: 'transit', options: reply.options, chosen: selected ?? null };
+  if (reply) return reply;
+  return fallback ? { kind: 'cached', travelMin: fallback.travelMin, leaveBy: fallback.leaveBy } : { kind: 'unknown' };
+}
+
+function findOldestStaleTime(times: (Instant | null | undefined)[], now: Date): Date | null {
+  const staleTimesMs = times.flatMap((time) => (time && isStale(time, now) ? [new Date(time).getTime()] : []));
+  return staleTimesMs.length > 0 ? new Date(Math.min(...staleTimesMs)) : null;
+}
+
+/** Computes a plan for each of `sailings` from the current start point and travel mode, and polls the travel data. */
+export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): PlanResult[] {
+  const { feeds } = useServices();
+  const today = useServiceDate(now);
+  const mode = useTravelMode();
+  const origin = useStartPoint()?.origin;
+  const bufferMin = useSettingsStore((state) => state.bufferMin);
+  const connections = useTripStore((state) => state.connections);
+
+  const requests = sailings.map((sailing) => {
+    const needsTravel =
+      planTrip({ sailing, mode, bufferMin, travel: { kind: 'unknown' } }, now).state === 'travelUnknown';
+    return origin && needsTravel ? createTravelRequest(feeds, { sailing, mode, origin, today }) : null;
+  });
+  const travelFeeds = useFeeds(travelStore, requests, PREDICTION_REFRESH_MS);
+  const fallbacks = useTripStore(
+    useShallow(({ predictions }) =>
+      sailings.map(({ id }, index) => {
+        const prediction = travelFeeds[index]?.data ? undefined : predictions[getPredictionKey(id, mode)];
+        return prediction && origin && isReusable(prediction, origin) ? prediction : undefined;
+      }),
+    ),
+  );
+  const vesselsFetchedAt = schedule.data?.date === today ? schedule.data.sources.vessels.fetchedAt : null;
+
+  return sailings.map((sailing, index) => {
+    const feed = travelFeeds[index] as Feed<TravelReply>;
+    const fallback = fallbacks[index];
+    const travel: Travel = origin
+      ? resolveTravel(feed.data, connections[getConnectionKey(sailing.id, origin)], fallback)
+      : { kind: 'needsStart' };
+    const plan = planTrip({ sailing, mode, bufferMin, travel }, now);
+    const countedAt = plan.state === 'planned' ? plan.deck?.countedAt : null;
+    const inputTimes = [schedule.fetchedAt, vesselsFetchedAt, countedAt, feed.fetchedAt, fallback?.computedAt];
+    return { sailing, mode, plan, travel: feed, staleSince: findOldestStaleTime(inputTimes, now) };
+  });
+}
+
+export function usePlan(sailing: Sailing, schedule: Schedule, now: Date): PlanResult {
+  return usePlans([sailing], schedule, now)[0] as PlanResult;
+}

@@ -1,0 +1,52 @@
+import { type Direction, parseSailingId, type RouteId, type Sailing, type SailingsReply } from '@dockward/core';
+
+import { type Feed, useFeed, useFeeds } from './useFeed';
+import type { Feeds } from '../services/feeds';
+import { useServices } from '../services/services';
+import { setZone } from '../store/connection';
+import type { FeedRequest } from '../store/feedStore';
+import { scheduleStore } from '../store/schedule';
+
+export const PREDICTION_REFRESH_MS = 60_000;
+
+export type Schedule = Feed<SailingsReply>;
+
+interface ScheduleQuery {
+  route: RouteId;
+  date: string;
+}
+
+function createRequest(feeds: Feeds, query: ScheduleQuery): FeedRequest<SailingsReply> {
+  return {
+    key: `${query.route}|${query.date}`,
+    async fetchData() {
+      const reply = await feeds.getSailings(query);
+      setZone(reply.zone);
+      return reply;
+    },
+  };
+}
+
+/** Polls `/sailings` for one route and service date. A null `query` fetches nothing. */
+export function useSchedule(query: ScheduleQuery | null): Schedule {
+  const { feeds } = useServices();
+  return useFeed(scheduleStore, query && createRequest(feeds, query), PREDICTION_REFRESH_MS);
+}
+
+export function useSchedules(queries: (ScheduleQuery | null)[]): Schedule[] {
+  const { feeds } = useServices();
+  const requests = queries.map((query) => query && createRequest(feeds, query));
+  return useFeeds(scheduleStore, requests, PREDICTION_REFRESH_MS);
+}
+
+/** Polls the schedule that contains `sailingId`. `sailing` is undefined while loading or if the id is not in it. */
+export function useSailing(sailingId: string): { schedule: Schedule; sailing: Sailing | undefined } {
+  const key = parseSailingId(sailingId);
+  const schedule = useSchedule(key ? { route: key.direction.routeId, date: key.date } : null);
+  return { schedule, sailing: schedule.data?.sailings.find(({ id }) => id === sailingId) };
+}
+
+export function getDirectionSailings(schedule: Schedule | undefined, { from, to }: Direction): Sailing[] {
+  const sailings = schedule?.data?.sailings ?? [];
+  return sailings.filter((sailing) => sailing.departTerminalId === from.id && sailing.arriveTerminalId === to.id);
+}

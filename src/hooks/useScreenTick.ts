@@ -1,0 +1,22 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useIsForeground } from './useIsForeground';
+
+const TICK_INTERVAL_MS = 1_000;
+
+/**
+ * Calls `onTick` immediately and then every second, while the screen is focused and the app is in the foreground.
+ * A change of focus causes no re-render. `onTick` must be memoized: a new reference restarts the timer.
+ */
+export function useScreenTick(onTick: (isFirstTick: boolean) => void): void {
+  const isForeground = useIsForeground();
+  useFocusEffect(
+    useCallback(() => {
+      if (!isForeground) return undefined;
+      onTick(true);
+      const timer = setInterval(() => onTick(false), TICK_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [isForeground, onTick]),
+  );
+}

@@ -1,0 +1,3 @@
+import type { transit as english } from '../en/transit';
+
+export const transit: typeof english = {};

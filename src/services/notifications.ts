@@ -1,0 +1,2 @@
+/** The operating system's own notification schedule. */
+export type Notifications = object;

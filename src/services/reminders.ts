@@ -1,0 +1,5 @@
+export type ReminderApi = object;
+
+export function createReminderApi(_apiUrl: string): ReminderApi {
+  return {};
+}
