@@ -1,0 +1,3 @@
+export function TerminalCameras(_props: { terminalId: number }) {
+  return null;
+}

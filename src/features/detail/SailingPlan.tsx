@@ -1,0 +1,106 @@
+import { directionOf, filterUpcoming, type Sailing } from '@dockward/core';
+import { useDeferredValue } from 'react';
+
+import { NearTerminalBanner } from './NearTerminalBanner';
+import { NextLikelyBoat } from './NextLikelyBoat';
+import { SailingFacts } from './SailingFacts';
+import { SailingHeading } from './SailingHeading';
+import { useSavePrediction } from './useSavePrediction';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useI18n } from '../../hooks/useI18n';
+import { useNow } from '../../hooks/useNow';
+import { usePlan } from '../../hooks/usePlans';
+import { getDirectionSailings, type Schedule } from '../../hooks/useSchedule';
+import { setTravelMode } from '../../store/trip';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { PanelError } from '../../ui/PanelError';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Text } from '../../ui/Text';
+import { TwoColumns } from '../../ui/TwoColumns';
+import { TerminalCameras } from '../cameras/TerminalCameras';
+import { FarSideBanner } from '../odds/FarSideBanner';
+import { LeaveEarlyBanner } from '../odds/LeaveEarlyBanner';
+import { OddsExplanation } from '../odds/OddsExplanation';
+import { PlanCard } from '../odds/PlanCard';
+import { TripReadouts } from '../odds/TripReadouts';
+import { StartPointRow } from '../places/StartPointRow';
+import { ArmReminder } from '../reminders/ArmReminder';
+import { Bulletins } from '../sailings/Bulletins';
+import { ScheduleErrors } from '../sailings/ScheduleErrors';
+import { TravelModeControl } from '../sailings/TravelModeControl';
+import { ConnectionCard } from '../transit/ConnectionCard';
+
+const UNREACHABLE_STATES = ['cancelled', 'departed', 'noCars', 'noConnection'];
+
+interface Props {
+  sailing: Sailing;
+  /** The service date of `sailing`. */
+  date: string;
+  schedule: Schedule;
+  /** Forces a single column on wide screens. */
+  stacked?: boolean;
+}
+
+export function SailingPlan({ sailing, date, schedule, stacked }: Props) {
+  const { t } = useI18n();
+  const { openMap } = useAppNavigation();
+  const now = useNow();
+  const result = usePlan(sailing, schedule, now);
+  useSavePrediction(result);
+  // False on the first render, so the odds paint before the content below the fold is rendered.
+  const showsSecondary = useDeferredValue(true, false);
+
+  const { plan, mode, travel } = result;
+  const direction = directionOf(sailing);
+  const upcoming = filterUpcoming(getDirectionSailings(schedule, direction), now);
+  const isBoardable = plan.state !== 'departed' && plan.state !== 'cancelled';
+  const needsAlternative = plan.state === 'planned' ? plan.band !== 'likely' : UNREACHABLE_STATES.includes(plan.state);
+
+  const primaryContent = (
+    <>
+      <SailingHeading sailing={sailing} date={date} now={now} />
+      <PlanCard result={result} now={now} />
+      {plan.state === 'planned' && <LeaveEarlyBanner sailing={sailing} plan={plan} now={now} />}
+      {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
+      <ArmReminder sailing={sailing} plan={plan} />
+      {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
+      <FarSideBanner travel={travel.data} direction={direction} />
+      {upcoming.at(-1) === sailing && (
+        <Banner tone="warning" icon="bedtime" title={t('odds.lastBoat.title')} body={t('odds.lastBoat.body')} />
+      )}
+      {needsAlternative && <NextLikelyBoat sailing={sailing} date={date} schedule={schedule} now={now} />}
+      {plan.state === 'planned' && plan.connection && (
+        <ConnectionCard sailingId={sailing.id} connection={plan.connection} />
+      )}
+      <ScheduleErrors schedule={schedule} />
+      {plan.state !== 'travelUnknown' && <PanelError title={t(`odds.travelError.${mode}`)} feed={travel} />}
+      {isBoardable && <StartPointRow />}
+      {isBoardable && <TravelModeControl value={mode} onChange={setTravelMode} />}
+    </>
+  );
+
+  const secondaryContent = (
+    <>
+      {isBoardable && <SailingFacts sailing={sailing} date={date} mode={mode} now={now} />}
+      <Bulletins bulletins={schedule.data?.bulletins} now={now} />
+      <OddsExplanation result={result} schedule={schedule} now={now} />
+      <TerminalCameras terminalId={sailing.departTerminalId} />
+      <Button
+        variant="secondary"
+        icon="map"
+        label={t('odds.viewOnMap')}
+        onPress={() => openMap(sailing.vesselId ?? undefined)}
+      />
+      <Text variant="caption" color="muted" centered>
+        {t('odds.footer')}
+      </Text>
+    </>
+  );
+
+  return (
+    <ScrollContent onRefresh={() => Promise.all([schedule.refetch(), travel.refetch()])}>
+      <TwoColumns first={primaryContent} second={showsSecondary && secondaryContent} stacked={stacked} />
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,3 @@
+export function NewPlaceButtons(_props: { asStart: boolean }) {
+  return null;
+}

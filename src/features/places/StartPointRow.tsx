@@ -1,0 +1,3 @@
+export function StartPointRow() {
+  return null;
+}

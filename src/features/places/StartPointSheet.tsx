@@ -1,0 +1,3 @@
+export function StartPointSheet(_props: { onClose(): void }) {
+  return null;
+}

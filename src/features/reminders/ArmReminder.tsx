@@ -1,0 +1,5 @@
+import type { Plan, Sailing } from '@dockward/core';
+
+export function ArmReminder(_props: { sailing: Sailing; plan: Plan }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationTestRow() {
+  return null;
+}

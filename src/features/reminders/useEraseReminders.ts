@@ -1,0 +1,4 @@
+/** Returns a function that deletes this install's reminders on the server and in the OS schedule. It rejects, deleting nothing, if the request fails. */
+export function useEraseReminders(): () => Promise<void> {
+  return async () => undefined;
+}

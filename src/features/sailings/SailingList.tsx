@@ -1,0 +1,79 @@
+import { isPastSailing, type Sailing } from '@dockward/core';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SailingRow } from './SailingRow';
+import { useI18n } from '../../hooks/useI18n';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import type { Schedule } from '../../hooks/useSchedule';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Column';
+import { EmptyState } from '../../ui/EmptyState';
+import { Skeleton } from '../../ui/Skeleton';
+
+interface Props {
+  sailings: Sailing[];
+  schedule: Schedule;
+  now: Date;
+  header: ReactNode;
+  selectedId?: string;
+  onSelect(sailingId: string): void;
+  /** Undefined on the last day of the date picker. */
+  onShowNextDay?(): void;
+}
+
+/** One day's sailings in one direction. Past sailings are collapsed, so the list opens at the next boat. */
+export function SailingList({ sailings, schedule, now, header, selectedId, onSelect, onShowNextDay }: Props) {
+  const { t } = useI18n();
+  const pullToRefresh = usePullToRefresh(schedule.refetch);
+  const [showsPast, setShowsPast] = useState(false);
+  const visibleSailings = showsPast ? sailings : sailings.filter((sailing) => !isPastSailing(sailing, now));
+  const hiddenCount = sailings.length - visibleSailings.length;
+
+  function renderEmpty() {
+    if (!schedule.data) return schedule.errorCode ? null : <Skeleton height={92} count={5} />;
+    return (
+      <EmptyState
+        icon="bedtime"
+        title={t(hiddenCount > 0 ? 'sailings.noneLeft' : 'sailings.none')}
+        body={t('sailings.noneHint')}
+      >
+        {onShowNextDay && <Button label={t('sailings.showNextDay')} onPress={onShowNextDay} />}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <FlashList
+      {...pullToRefresh}
+      data={visibleSailings}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <SailingRow sailing={item} schedule={schedule} now={now} selected={item.id === selectedId} onPress={onSelect} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.header}>
+          {header}
+          {hiddenCount > 0 && (
+            <Button
+              variant="text"
+              icon="history"
+              label={t('sailings.showEarlier', { count: hiddenCount })}
+              onPress={() => setShowsPast(true)}
+            />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={renderEmpty()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.sm },
+});

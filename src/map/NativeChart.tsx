@@ -1,0 +1,3 @@
+export function NativeChart() {
+  return null;
+}

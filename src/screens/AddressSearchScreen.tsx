@@ -1,0 +1,3 @@
+export function AddressSearchScreen() {
+  return null;
+}

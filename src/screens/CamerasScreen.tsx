@@ -1,0 +1,3 @@
+export function CamerasScreen() {
+  return null;
+}

@@ -1,0 +1,64 @@
+import { ROUTES } from '@dockward/core';
+
+import { DirectionRow } from '../features/routes/DirectionRow';
+import { FavoriteCard } from '../features/routes/FavoriteCard';
+import { useDirectionSummaries } from '../features/routes/useDirectionSummaries';
+import { ScheduleErrors } from '../features/sailings/ScheduleErrors';
+import { useI18n } from '../hooks/useI18n';
+import { useIsWide } from '../hooks/useIsWide';
+import { useNow } from '../hooks/useNow';
+import { useFavoritesStore } from '../store/favorites';
+import { Banner } from '../ui/Banner';
+import { ListCard } from '../ui/ListCard';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
+import { Section } from '../ui/Section';
+import { TwoColumns } from '../ui/TwoColumns';
+
+export function HomeScreen() {
+  const { t } = useI18n();
+  const now = useNow();
+  const isWide = useIsWide();
+  const favorites = useFavoritesStore((state) => state.favorites);
+  const summaries = useDirectionSummaries(now);
+
+  const schedules = summaries.map(({ schedule }) => schedule);
+  const refetchAll = async () => void (await Promise.all(schedules.map((schedule) => schedule.refetch())));
+  // All routes share the same server and operator feeds, so one schedule's status represents the screen.
+  const statusSchedule = schedules.find(({ errorCode }) => errorCode) ?? schedules[0];
+  const favoriteSummaries = favorites.flatMap((favorite) =>
+    summaries.filter(({ direction }) => direction.id === favorite.direction),
+  );
+
+  const favoritesSection = (
+    <Section title={t('routes.favorites')}>
+      {favorites.length === 0 && (
+        <Banner tone="accent" icon="star-border" title={t('routes.hint.title')} body={t('routes.hint.body')} />
+      )}
+      {favoriteSummaries.map((summary) => (
+        <FavoriteCard key={summary.direction.id} summary={summary} now={now} />
+      ))}
+    </Section>
+  );
+
+  const routeSections = ROUTES.map((route) => (
+    <Section key={route.id} title={route.name}>
+      <ListCard>
+        {summaries
+          .filter(({ direction }) => direction.routeId === route.id)
+          .map((summary) => (
+            <DirectionRow key={summary.direction.id} summary={summary} now={now} />
+          ))}
+      </ListCard>
+    </Section>
+  ));
+
+  return (
+    <Screen title={t('common.tabs.Routes')} fullWidth={isWide} asOf={statusSchedule?.fetchedAt}>
+      <ScrollContent onRefresh={refetchAll}>
+        {statusSchedule && <ScheduleErrors schedule={{ ...statusSchedule, refetch: refetchAll }} />}
+        <TwoColumns first={favoritesSection} second={routeSections} />
+      </ScrollContent>
+    </Screen>
+  );
+}

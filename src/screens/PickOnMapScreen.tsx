@@ -1,0 +1,3 @@
+export function PickOnMapScreen() {
+  return null;
+}

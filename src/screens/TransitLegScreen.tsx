@@ -1,0 +1,3 @@
+export function TransitLegScreen() {
+  return null;
+}
