@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-
 import { pino } from 'pino';
 
-import { runCommand, UsageError } from './command';
+import { runCommand } from './command';
 import { openDatabase } from './db/database';
-import { TICK_MS } from './jobs';
 import { outsideSources } from './outside';
+import { runServer } from './run';
 import { createServer } from './server';
 import { setting } from './settings';
 
@@ -20,14 +18,8 @@ await runCommand(async () => {
   const db = await openDatabase(databaseUrl, QUERY_TIMEOUT_MS);
   const server = await createServer({ db, clock, log: pino(), ...outsideSources(operator, setting('DATA_DIR')) });
 
-  const stopping = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await server.api.listen(address).catch((error: NodeJS.ErrnoException) => {
-    throw new UsageError(`Cannot listen on ${address.host}:${address.port} (${error.code}). Set another PORT or HOST.`);
-  });
-  const timer = setInterval(() => server.tick(clock.now()), TICK_MS);
-
-  await stopping;
-  clearInterval(timer);
-  await server.close();
+  const running = await runServer(server, clock, address);
+  await running.stopRequested;
+  await running.stop();
   await db.destroy();
 });

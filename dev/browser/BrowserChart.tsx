@@ -1,0 +1,3 @@
+export function BrowserChart() {
+  return null;
+}
