@@ -1,18 +1,39 @@
-import { type DriveTime, type Point, Refusal } from '@dockward/core';
+import { DriveTime, DriveTimeQuery, Refusal } from '@dockward/core';
+import { millisecondsInDay } from 'date-fns/constants';
 
+import { createDriveTimes, type DriveTimes } from './driveTimes';
+import { getRoadsDirectory } from './importRoads';
+import { createRoadNetwork } from './roadNetwork';
+import { openRouter } from './valhalla/openRouter';
+import { createDatasetLoader } from '../imports/loader';
 import type { TrafficFeeds } from '../operator/traffic';
 import type { Base, Subject } from '../subject';
 
-export interface DriveTimes extends Subject {
-  /** `at` is the departure time. Rejects with a `Refusal` when no route exists or no roads are imported. */
-  getDriveTime(origin: Point, terminalId: number, at: Date, now: Date): Promise<DriveTime>;
+export type { DriveTimes };
+
+const MAX_DEPARTURE_OFFSET_DAYS = 30;
+
+/** Drive times on the roads imported into `dataDir`, under live traffic. Its jobs load the roads and poll the feeds. */
+export function createRoadDriveTimes(dataDir: string, traffic: TrafficFeeds): DriveTimes {
+  const roads = createDatasetLoader('roads', getRoadsDirectory(dataDir), async (versionDirectory) =>
+    createRoadNetwork(await openRouter(versionDirectory)),
+  );
+  return createDriveTimes(roads, traffic);
 }
 
-/** Drive times on the roads imported into `dataDir`, under live traffic. */
-export function createRoadDriveTimes(_dataDir: string, _traffic: TrafficFeeds): DriveTimes {
-  return { getDriveTime: () => Promise.reject(new Refusal('not_imported', 'No roads have been imported.')) };
-}
-
-export function createDrive(_base: Base, driveTimes: DriveTimes): Subject {
-  return driveTimes;
+export function createDrive({ clock }: Base, driveTimes: DriveTimes): Subject {
+  return {
+    ...driveTimes,
+    routes(api) {
+      driveTimes.routes?.(api);
+      api.get('/drive-time', { schema: { querystring: DriveTimeQuery, response: { 200: DriveTime } } }, ({ query }) => {
+        const now = clock.now();
+        const at = query.at ? new Date(query.at) : now;
+        if (Math.abs(at.getTime() - now.getTime()) > MAX_DEPARTURE_OFFSET_DAYS * millisecondsInDay) {
+          throw new Refusal('bad_request', `at: expected a time within ${MAX_DEPARTURE_OFFSET_DAYS} days of now`);
+        }
+        return driveTimes.getDriveTime({ lat: query.lat, lon: query.lon }, query.terminal, at, now);
+      });
+    },
+  };
 }

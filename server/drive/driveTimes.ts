@@ -1,0 +1,48 @@
+import { type DriveTime, inRegion, type Point, Refusal, terminalById } from '@dockward/core';
+
+import { createTimeline, estimateDriveTime, type Timeline } from './estimate';
+import { isFarSide } from './farSide';
+import type { RoadNetwork } from './roadNetwork';
+import { createTrafficMonitor } from './traffic/monitor';
+import type { DatasetLoader } from '../imports/loader';
+import type { TrafficFeeds } from '../operator/traffic';
+import type { Subject } from '../subject';
+
+export interface DriveTimes extends Subject {
+  /** `at` is the departure time. Rejects with a `Refusal` when no route exists or no roads are imported. */
+  getDriveTime(origin: Point, terminalId: number, at: Date, now: Date): Promise<DriveTime>;
+}
+
+export function assertInRegion(origin: Point): void {
+  if (!inRegion(origin)) throw new Refusal('outside_region', 'lat, lon is outside Washington State.');
+}
+
+export function createDriveTimes(roads: DatasetLoader<RoadNetwork>, feeds: TrafficFeeds): DriveTimes {
+  const traffic = createTrafficMonitor(feeds, roads.getData);
+  let lastTimeline: Timeline | null = null;
+
+  function getTimeline(at: Date, now: Date): Timeline {
+    if (lastTimeline?.atMs !== at.getTime() || lastTimeline.nowMs !== now.getTime()) {
+      lastTimeline = createTimeline(at, now);
+    }
+    return lastTimeline;
+  }
+
+  return {
+    jobs: [roads.reloadJob, ...traffic.jobs],
+    sources: () => ({ roads: roads.getStatus(), ...traffic.getStatuses() }),
+
+    async getDriveTime(origin, terminalId, at, now) {
+      assertInRegion(origin);
+      const network = roads.getData();
+      if (!network) throw new Refusal('not_imported', 'No roads have been imported.');
+
+      const terminal = terminalById(terminalId);
+      const route = await network.getRoute(origin, terminal);
+      return {
+        ...estimateDriveTime(route, traffic.getSnapshot(now), getTimeline(at, now)),
+        farSide: isFarSide(origin, terminal.entrance, route.distanceKm),
+      };
+    },
+  };
+}
