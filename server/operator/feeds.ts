@@ -1,4 +1,4 @@
-import type { Point, RouteId } from '@dockward/core';
+import type { BulletinEffect, Point, RouteId } from '@dockward/core';
 
 /** One departure towards one destination. On the triangle, a departure that serves two has a row for each. */
 export interface TimetableRow {
@@ -45,25 +45,6 @@ export interface SpaceReport {
   spacesLeft: number | null;
   cancelled: boolean;
 }
-
-/** A boat as a bulletin names it: by slot, by name, or (with neither) every boat of the route. */
-export interface NamedBoat {
-  position: number | null;
-  name: string | null;
-}
-
-export type BulletinEffect =
-  /** `minutes` is the low end of the range; 0 means back on schedule. */
-  | { kind: 'behind'; boat: NamedBoat; minutes: number }
-  /** With no `arriveTerminalId`, every destination of that departure. */
-  | {
-      kind: 'cancelled' | 'reinstated';
-      departTerminalId: number;
-      arriveTerminalId: number | null;
-      scheduledDepart: Date;
-    }
-  /** 0 minutes withdraws a wait. With no `arriveTerminalId`, every destination on the bulletin's routes. */
-  | { kind: 'wait'; terminalId: number; arriveTerminalId: number | null; minutes: number };
 
 export interface BulletinReport {
   id: string;

@@ -1,11 +1,10 @@
-import { minutesBetween, SERVICE_DAY_START_HOUR, shiftDate } from '@dockward/core';
+import { type BulletinEffect, minutesBetween, SERVICE_DAY_START_HOUR, shiftDate } from '@dockward/core';
 
 import { type BulletinContext, listDestinationIds } from './context';
 import { findDates } from './dates';
 import { parseSailingList, SAILING_LIST, type SailingMention } from './sailingLists';
 import { CLAUSE_START, isHedged } from './sentences';
 import { pacificIso, pacificTime, serviceDate } from '../../../pacific';
-import type { BulletinEffect } from '../../feeds';
 
 type SailingEffect = Extract<BulletinEffect, { kind: 'cancelled' | 'reinstated' }>;
 

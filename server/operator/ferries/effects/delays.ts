@@ -1,7 +1,8 @@
+import type { BulletinEffect, NamedBoat } from '@dockward/core';
+
 import type { BulletinContext } from './context';
 import { DURATION, parseDuration } from './durations';
 import { CLAUSE_START } from './sentences';
-import type { BulletinEffect, NamedBoat } from '../../feeds';
 
 type DelayEffect = Extract<BulletinEffect, { kind: 'behind' }>;
 

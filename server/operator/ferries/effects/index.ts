@@ -1,10 +1,11 @@
+import type { BulletinEffect } from '@dockward/core';
+
 import { parseCancellations } from './cancellations';
 import type { BulletinContext } from './context';
 import { mentionsOtherDay } from './dates';
 import { parseDelays } from './delays';
 import { isHedged, splitSentences } from './sentences';
 import { parseWaits } from './waits';
-import type { BulletinEffect } from '../../feeds';
 
 /**
  * The effects that a bulletin's plain text states as fact. Each parser accepts a closed grammar, so any other wording

@@ -1,7 +1,8 @@
+import type { BulletinEffect } from '@dockward/core';
+
 import { type BulletinContext, listDestinationIds } from './context';
 import { DURATION, parseDuration } from './durations';
 import { findTerminalIds, TERMINAL } from './sentences';
-import type { BulletinEffect } from '../../feeds';
 
 type WaitEffect = Extract<BulletinEffect, { kind: 'wait' }>;
 
