@@ -41,7 +41,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
   const subjects: Subject[] = [
     board,
     forecaster.createSubject(board),
-    createCameras(base, cameras),
+    createCameras(cameras),
     createDrive(base, driveTimes),
     transit,
     createPlaces(base),

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { max } from 'date-fns/max';
 import { z } from 'zod';
 
+import { CAMERA_LIST_PATH, formatImageUrl } from './cameras';
 import { ferryApi, formatVesselSegment, isBetweenDates } from './ferries/api';
 import { STAND_IN_ACCESS_CODE, type WireFeed } from './operator';
 import { UsageError } from '../../server/command';
@@ -27,6 +28,7 @@ const Timetable = z.object({
   ),
 });
 const History = rowsOf(z.looseObject({ Vessel: z.string(), ScheduledDepart: WireDateText })).catch([]);
+const Cameras = rowsOf(z.looseObject({ CameraID: z.int() }));
 
 /** Parsed JSON bodies by file name. */
 type Replies = Map<string, unknown>;
@@ -88,7 +90,7 @@ function createFerryReplay(replies: Replies): WireFeed {
   });
 }
 
-// A hook, not routes, so that it takes precedence over the sample traffic registered on the same paths.
+// Hooks, not routes, so that they take precedence over the sample feeds registered on the same paths.
 function createTrafficReplay(replies: Replies): WireFeed {
   return (app) =>
     app.addHook('onRequest', (request, reply, next) => {
@@ -98,6 +100,16 @@ function createTrafficReplay(replies: Replies): WireFeed {
       const body = new URLSearchParams(query).get('AccessCode') === STAND_IN_ACCESS_CODE && replies.get(fileName);
       if (body) reply.send(body);
       else reply.code(400).type('text/html').send('Bad Request');
+    });
+}
+
+/** A recording has no images, so each recorded camera is pointed at a sample image. */
+function createCameraReplay(replies: Replies): WireFeed {
+  const cameras = Cameras.safeParse(replies.get('highwaycameras.json')).data;
+  return (app) =>
+    app.addHook('onRequest', (request, reply, next) => {
+      if (!cameras || !request.url.startsWith(CAMERA_LIST_PATH)) return next();
+      reply.send(cameras.map((row) => ({ ...row, ImageURL: formatImageUrl(app.listeningOrigin, row.CameraID) })));
     });
 }
 
@@ -115,6 +127,6 @@ export function loadRecording(directory: string): Recording {
     throw new UsageError(`${directory} is not a recording: it needs a vessellocations.json or an alerts.json.`);
   }
 
-  const feeds = [createFerryReplay(replies), createTrafficReplay(replies)];
+  const feeds = [createFerryReplay(replies), createTrafficReplay(replies), createCameraReplay(replies)];
   return { recordedAt, feed: (app, clock) => feeds.forEach((feed) => feed(app, clock)) };
 }

@@ -1,6 +1,6 @@
 const FERRIES_ORIGIN = 'https://www.wsdot.wa.gov';
 const TRAFFIC_ORIGIN = 'https://wsdot.wa.gov';
-const TIMEOUT_MS = 8_000;
+export const DEFAULT_TIMEOUT_MS = 8_000;
 const QUOTED_CHARACTERS = 200;
 
 export interface OperatorSettings {
@@ -21,7 +21,11 @@ export interface OperatorHttp {
 export class OperatorRefusal extends Error {}
 
 /** No error from here holds the access code, which travels in the URL and which error pages can echo. */
-export function createOperatorHttp({ accessCode, baseUrl, timeoutMs = TIMEOUT_MS }: OperatorSettings): OperatorHttp {
+export function createOperatorHttp({
+  accessCode,
+  baseUrl,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: OperatorSettings): OperatorHttp {
   async function get(path: string, origin: string, codeParameter: string): Promise<unknown> {
     const url = new URL(path, baseUrl ?? origin);
     url.searchParams.set(codeParameter, accessCode);

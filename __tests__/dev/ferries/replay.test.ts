@@ -4,7 +4,9 @@ import { join } from 'node:path';
 
 import { loadRecording } from '../../../dev/server/replay';
 import { UsageError } from '../../../server/command';
+import { createCameraFeed } from '../../../server/operator/cameras';
 import { createOperatorHttp } from '../../../server/operator/http';
+import { createWireCamera } from '../../support/cameras';
 import {
   createWireSchedule,
   createWireVessel,
@@ -60,6 +62,14 @@ test('recorded traffic is served on the Traveler path', async () => {
     'TrafficFlow/TrafficFlowREST.svc/GetTrafficFlowsAsJson',
   );
   expect(body).toEqual([{ FlowDataID: 1 }]);
+});
+
+test('a recorded camera is listed with an image on the stand-in', async () => {
+  const camera = createWireCamera(7, { ImageURL: 'https://cameras.example/7.jpg' });
+  const { operator } = await startReplay({ 'highwaycameras.json': [camera] });
+  expect(await createCameraFeed(operator.settings).listCameras()).toMatchObject([
+    { id: '7', sourceUrl: expect.stringContaining(operator.settings.baseUrl) },
+  ]);
 });
 
 test.each([

@@ -1,0 +1,26 @@
+import { TERMINALS } from '@dockward/core';
+
+import { startCameraFeed } from '../../support/cameras';
+import { recordedJson } from '../../support/recordings';
+
+const CITY_HOSTED_CAMERA_ID = 9377;
+const LATER_ADDED_CAMERA_ID = 10266;
+
+async function listRecordedCameras() {
+  const { feed } = await startCameraFeed({ rows: recordedJson('operator', '2025-11-15T0945', 'highwaycameras.json') });
+  return feed.listCameras();
+}
+
+test('the statewide list yields each operator-hosted terminal camera, at its terminal', async () => {
+  const expected = recordedJson('operator', 'terminal-cameras.json')
+    .filter(({ cameraId }) => ![CITY_HOSTED_CAMERA_ID, LATER_ADDED_CAMERA_ID].includes(cameraId))
+    .map(({ cameraId, terminalId }) => [String(cameraId), terminalId]);
+  const cameras = await listRecordedCameras();
+  expect(new Map(cameras.map(({ id, terminalId }) => [id, terminalId]))).toEqual(new Map(expected));
+});
+
+test('the first camera of every terminal shows its holding lanes', async () => {
+  const cameras = await listRecordedCameras();
+  const firstIds = TERMINALS.map(({ id }) => Number(cameras.find(({ terminalId }) => terminalId === id).id));
+  expect(firstIds).toEqual([9035, 9040, 9037, 9157, 9151, 9038, 9717, 9039, 9741, 9045]);
+});

@@ -1,0 +1,28 @@
+import { CameraImageParams, CameraImageQuery, Refusal } from '@dockward/core';
+
+import type { CameraCache } from './cache';
+import type { Api } from '../http/api';
+import { PREBUILT_ROUTE } from '../http/prebuilt';
+
+const IMMUTABLE = 'public, max-age=600, immutable';
+
+export function registerImageRoute(api: Api, cache: CameraCache): void {
+  const schema = {
+    description: 'The latest JPEG image of a camera.',
+    params: CameraImageParams,
+    querystring: CameraImageQuery,
+  };
+
+  api.get('/cameras/:id/image', { ...PREBUILT_ROUTE, schema }, (request, reply) => {
+    const camera = cache.getCamera(request.params.id);
+    if (!camera) throw new Refusal('not_found', 'No such camera.');
+    if (!camera.image) throw new Refusal('unavailable', 'The operator has not supplied an image for this camera.');
+
+    const { jpeg, version } = camera.image;
+    const etag = `"${version}"`;
+    // A superseded `v` gets the latest image, which must not be cached under that URL.
+    reply.headers({ etag, 'cache-control': request.query.v === version ? IMMUTABLE : 'no-cache' });
+    if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+    return reply.type('image/jpeg').header('x-content-type-options', 'nosniff').send(jpeg);
+  });
+}
