@@ -29,3 +29,8 @@ export * from './rules/plan';
 export * from './rules/space';
 export * from './rules/spaceSeries';
 export * from './rules/tracking';
+
+export * from './reminders/advance';
+export * from './reminders/estimate';
+export * from './reminders/noticeText';
+export * from './reminders/status';

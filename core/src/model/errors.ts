@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   no_cars: 409,
   no_connection: 409,
   too_many_reminders: 409,
+  too_many_pushes: 409,
   too_large: 413,
   outside_region: 422,
   no_road_nearby: 422,

@@ -46,6 +46,7 @@ export const common = {
     no_cars: 'That sailing takes no cars.',
     no_connection: 'No connection reaches the terminal in time.',
     too_many_reminders: 'You already have 10 reminders. Delete one first.',
+    too_many_pushes: 'You have reached today’s limit of 20 notifications. It resets at 3 AM.',
     too_large: 'That request is too large.',
     outside_region: 'Your start point is outside the region that Dockward covers.',
     no_road_nearby: 'There is no road near your start point.',

@@ -48,6 +48,7 @@ export const common: typeof english = {
     no_cars: 'Esa salida no lleva autos.',
     no_connection: 'Ninguna conexión llega a tiempo a la terminal.',
     too_many_reminders: 'Ya tienes 10 avisos. Elimina uno primero.',
+    too_many_pushes: 'Llegaste al límite de 20 notificaciones de hoy. Se reinicia a las 3 a. m.',
     too_large: 'Esa solicitud es demasiado grande.',
     outside_region: 'Tu punto de partida está fuera de la región que cubre Dockward.',
     no_road_nearby: 'No hay ninguna calle cerca de tu punto de partida.',

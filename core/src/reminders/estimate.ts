@@ -1,0 +1,86 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import type { TripObstacle } from '../model/reminders';
+import type { TransitOption } from '../model/transit';
+import { cutoffMin } from '../rules/departure';
+import { floorToMinute } from '../rules/leaveBy';
+import type { LeaveEarlyReason } from '../rules/leaveEarly';
+import { type Planned, planTrip, type Travel, type Trip } from '../rules/plan';
+
+/** The part of a plan that a reminder stores, in JSON-serialisable form. Times are ISO strings. */
+export interface TripEstimate {
+  scheduledDepart: string;
+  delayMin: number;
+  cutoffMin: number;
+  travelMin: number;
+  leaveBy: string;
+  leaveEarly: { at: string; reason: LeaveEarlyReason } | null;
+  percent: number;
+  timeOnly: boolean;
+  connection: Pick<TransitOption, 'mode' | 'line'> | null;
+  obstacle: TripObstacle | null;
+}
+
+export interface TripEvaluation {
+  estimate: TripEstimate;
+  /** `unknown` when the board does not have the sailing. */
+  sailingState: 'running' | 'cancelled' | 'departed' | 'unknown';
+}
+
+export function getDepartureTime(trip: Pick<TripEstimate, 'scheduledDepart' | 'delayMin'>): Date {
+  return addMinutes(trip.scheduledDepart, trip.delayMin);
+}
+
+function getSailingFields({ sailing, mode }: Pick<Trip, 'sailing' | 'mode'>) {
+  return {
+    scheduledDepart: sailing.scheduledDepart,
+    delayMin: sailing.delay?.minutes ?? 0,
+    cutoffMin: cutoffMin(sailing, mode),
+  };
+}
+
+export function createEstimate(trip: Pick<Trip, 'sailing' | 'mode'>, plan: Planned): TripEstimate {
+  const { leaveEarly, connection } = plan;
+  return {
+    ...getSailingFields(trip),
+    travelMin: plan.travelMin,
+    leaveBy: plan.leaveBy.toISOString(),
+    leaveEarly: leaveEarly && { at: leaveEarly.at.toISOString(), reason: leaveEarly.reason },
+    percent: plan.percent,
+    timeOnly: plan.timeOnly,
+    connection: connection && { mode: connection.mode, line: connection.line },
+    obstacle: null,
+  };
+}
+
+/** Runs `planTrip` again for a reminder. When `travel` is null, the travel time in `previous` is used. */
+export function evaluateTrip(
+  previous: TripEstimate,
+  trip: Omit<Trip, 'travel'>,
+  travel: Travel | null,
+  now: Date,
+): TripEvaluation {
+  const cachedTravel: Travel = { kind: 'cached', travelMin: previous.travelMin, leaveBy: previous.leaveBy };
+  const plan = planTrip({ ...trip, travel: travel ?? cachedTravel }, now);
+  const lastKnown = { ...previous, ...getSailingFields(trip) };
+
+  // A cancelled sailing loses its delay, but the rider still expects it at the delayed time.
+  if (plan.state === 'cancelled') return { estimate: previous, sailingState: 'cancelled' };
+  if (plan.state === 'departed') return { estimate: lastKnown, sailingState: 'departed' };
+  if (plan.state === 'noConnection' || plan.state === 'noCars') {
+    return { estimate: { ...lastKnown, percent: 0, leaveEarly: null, obstacle: plan.state }, sailingState: 'running' };
+  }
+  // Only a transit lookup can show that a connection exists again.
+  if (plan.state !== 'planned' || (!travel && previous.obstacle === 'noConnection')) {
+    return { estimate: lastKnown, sailingState: 'running' };
+  }
+
+  const estimate = createEstimate(trip, plan);
+  if (!travel) {
+    // Cached travel has neither the traffic outlook nor the earlier connections that these fields came from.
+    estimate.connection = previous.connection;
+    const isLeaveEarlyAhead = previous.leaveEarly && new Date(previous.leaveEarly.at) >= floorToMinute(now);
+    if (isLeaveEarlyAhead && estimate.leaveBy === previous.leaveBy) estimate.leaveEarly = previous.leaveEarly;
+  }
+  return { estimate, sailingState: 'running' };
+}

@@ -1,0 +1,88 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { getDepartureTime, type TripEstimate } from './estimate';
+import { isLiveState, type NoticeKind, type ReminderState } from '../model/reminders';
+import { epochMs } from '../time';
+
+/** The fields of an estimate that "Window changed" compares. */
+export type ReportedWindow = Pick<TripEstimate, 'leaveBy' | 'delayMin' | 'cutoffMin' | 'travelMin' | 'obstacle'>;
+
+/** Identifies a notice within its reminder. `sequence` counts from 1 for each kind. */
+export interface NoticeKey {
+  kind: NoticeKind;
+  sequence: number;
+}
+
+/** The evolving part of a reminder, in JSON-serialisable form. */
+export interface ReminderStatus {
+  state: ReminderState;
+  estimate: TripEstimate;
+  /** What the rider was last told, at arming or in a notice. */
+  reported: ReportedWindow;
+  /** Whether "Leave early" or "Time to leave" has carried a leave-early time. */
+  leaveEarlyReported: boolean;
+  /** Issued notices, oldest first. */
+  history: (NoticeKey & { at: string })[];
+}
+
+export function getReportedWindow({ leaveBy, delayMin, cutoffMin, travelMin, obstacle }: TripEstimate): ReportedWindow {
+  return { leaveBy, delayMin, cutoffMin, travelMin, obstacle };
+}
+
+export function createReminderStatus(estimate: TripEstimate): ReminderStatus {
+  return { state: 'armed', estimate, reported: getReportedWindow(estimate), leaveEarlyReported: false, history: [] };
+}
+
+export function countNotices({ history }: ReminderStatus, kind: NoticeKind): number {
+  return history.filter((notice) => notice.kind === kind).length;
+}
+
+/** When "Time to leave" is due, or null when it is not owed. */
+export function getTimeToLeaveDue(status: ReminderStatus, leadMin: number): Date | null {
+  const isOwed = isLiveState(status.state) && countNotices(status, 'timeToLeave') === 0;
+  return isOwed ? subMinutes(status.estimate.leaveBy, leadMin) : null;
+}
+
+/** When "Leave early" is due, or null when it is not owed. */
+export function getLeaveEarlyDue(status: ReminderStatus, leadMin: number): Date | null {
+  const { leaveEarly } = status.estimate;
+  const isOwed = isLiveState(status.state) && !status.leaveEarlyReported;
+  return isOwed && leaveEarly ? subMinutes(leaveEarly.at, leadMin) : null;
+}
+
+/** The earliest time at which the clock alone changes `status`: a notice becomes due or the sailing leaves. */
+export function getNextDueTime(status: ReminderStatus, leadMin: number): Date {
+  const times = [
+    getLeaveEarlyDue(status, leadMin),
+    getTimeToLeaveDue(status, leadMin),
+    getDepartureTime(status.estimate),
+  ];
+  return new Date(Math.min(...times.map((time) => time?.getTime() ?? Infinity)));
+}
+
+/** True after the effective departure. Until then a cancellation or a reported departure can be reversed. */
+export function hasReminderEnded(status: ReminderStatus, now: Date): boolean {
+  return now > getDepartureTime(status.estimate);
+}
+
+const SUPERSEDED_BY: Record<NoticeKind, NoticeKind[]> = {
+  timeToLeave: [],
+  windowChanged: ['windowChanged', 'timeToLeave', 'restored'],
+  leaveEarly: ['timeToLeave'],
+  cancelled: ['restored'],
+  restored: ['restored'],
+  cancelledAgain: ['restored'],
+};
+
+export function isCancellationNotice(kind: NoticeKind | undefined): boolean {
+  return kind === 'cancelled' || kind === 'cancelledAgain';
+}
+
+/** Whether an issued notice that has not reached the rider should still be delivered at `now`. */
+export function isNoticeRelevant(status: ReminderStatus, kind: NoticeKind, issuedAt: Date, now: Date): boolean {
+  if (status.state === 'expired' || hasReminderEnded(status, now)) return false;
+  if (isCancellationNotice(kind) !== (status.state === 'cancelled')) return false;
+  return !status.history.some(
+    (later) => epochMs(later.at) > issuedAt.getTime() && SUPERSEDED_BY[kind].includes(later.kind),
+  );
+}
