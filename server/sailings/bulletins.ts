@@ -4,6 +4,13 @@ import type { BoardState, BulletinRecord } from './state';
 import type { BulletinReport } from '../operator/feeds';
 import { pacificIso } from '../pacific';
 
+/** An edit that drops a sailing whose time has passed is no reversal, so that cancellation gets a record of its own. */
+function archiveElapsedCancellations(bulletins: BoardState['bulletins'], superseded: BulletinRecord, now: Date): void {
+  const effects = superseded.effects.filter((effect) => effect.kind === 'cancelled' && effect.scheduledDepart <= now);
+  const id = `${superseded.id}@${superseded.publishedAt.toISOString()}`;
+  if (effects.length > 0) bulletins.set(id, { ...superseded, id, effects, withdrawnAt: now });
+}
+
 /**
  * Stores `reports` and marks the bulletins that it omits as withdrawn. An edited bulletin replaces its earlier version.
  * A list that suddenly turns empty is a failed poll until the last good reply (`lastFetchedAt`) is stale.
@@ -19,7 +26,11 @@ export function recordBulletins(
     throw new Error('The bulletins reply is empty');
   }
   for (const bulletin of listed) bulletins.set(bulletin.id, { ...bulletin, withdrawnAt: now });
-  for (const report of reports) bulletins.set(report.id, { ...report, withdrawnAt: null });
+  for (const report of reports) {
+    const previous = bulletins.get(report.id);
+    if (previous && previous.publishedAt < report.publishedAt) archiveElapsedCancellations(bulletins, previous, now);
+    bulletins.set(report.id, { ...report, withdrawnAt: null });
+  }
 }
 
 function listRouteRecords({ bulletins }: BoardState, routeId: RouteId): BulletinRecord[] {
