@@ -11,7 +11,8 @@ import { CamerasScreen } from '../screens/CamerasScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import { useTheme } from '../theme/theme';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
+import { TabIcon } from './TabIcon';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -37,15 +38,21 @@ export function Tabs() {
         screenOptions={({ route }) => ({
           headerShown: false,
           title: t(`common.tabs.${route.name}`),
-          tabBarIcon: ({ focused }) => <Icon name={ICONS[route.name]} size={24} color={focused ? 'accent' : 'muted'} />,
+          tabBarIcon: ({ focused }) => <TabIcon name={ICONS[route.name]} focused={focused} />,
           tabBarPosition: isWide ? 'left' : 'bottom',
           tabBarVariant: isWide ? 'material' : 'uikit',
           tabBarLabelPosition: 'below-icon',
           tabBarInactiveTintColor: colors.muted,
-          tabBarActiveBackgroundColor: colors.accentSoft,
+          tabBarActiveBackgroundColor: 'transparent',
           // Five scaled labels do not fit the bar. iOS shows its large content viewer on long press instead.
           tabBarAllowFontScaling: false,
-          tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: '700', marginHorizontal: -4 },
+          tabBarLabelStyle: {
+            fontFamily: 'System',
+            fontSize: 11,
+            lineHeight: 15,
+            fontWeight: '700',
+            marginHorizontal: -4,
+          },
           tabBarStyle: isWide ? undefined : { height: BAR_HEIGHT + bottom },
         })}
       >

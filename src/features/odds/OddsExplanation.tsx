@@ -1,3 +1,4 @@
+import { minutesBetween } from '@dockward/core';
 import { useState } from 'react';
 
 import { BreakdownSheet } from './BreakdownSheet';
@@ -16,7 +17,8 @@ export function OddsExplanation({ result, schedule, now }: { result: PlanResult;
   const { sailing, plan, mode, travel } = result;
   if (plan.state !== 'planned') return null;
 
-  const hasCurve = mode === 'drive' || plan.connection !== null;
+  const canStillArrive = minutesBetween(now, plan.deadline) > plan.travelMin;
+  const hasCurve = canStillArrive && (mode === 'drive' || plan.connection !== null);
   return (
     <>
       <ListCard>

@@ -34,6 +34,7 @@ export function SailingRow({ sailing, schedule, now, selected, onPress }: Props)
   const { plan } = result;
 
   const isBoardable = plan.state !== 'departed' && plan.state !== 'cancelled';
+  const isTimeOnly = plan.state === 'planned' && plan.timeOnly;
   const scheduledTime = formatTime(sailing.scheduledDepart);
   const predictedTime = isBoardable
     ? t('sailings.expected', { time: formatTime(effectiveDeparture(sailing)) })
@@ -80,13 +81,13 @@ export function SailingRow({ sailing, schedule, now, selected, onPress }: Props)
                   {leaveByText}
                 </Text>
               )}
-              <SpacesLeft sailing={sailing} />
+              {!isTimeOnly && <SpacesLeft sailing={sailing} />}
+              <PlanCaveats plan={plan} now={now} />
             </Row>
           )}
         </Column>
         <OddsTile result={result} />
       </Row>
-      <PlanCaveats plan={plan} now={now} />
       {forecastText && <InlineNote icon="insights" label={forecastText} />}
       {sailing.note ? <InlineNote label={sailing.note} /> : null}
     </TouchTarget>
