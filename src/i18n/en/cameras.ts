@@ -1,1 +1,16 @@
-export const cameras = {};
+export const cameras = {
+  filterLabel: 'Terminal',
+  allTerminals: 'All',
+  atTerminal: 'Cameras at %{terminal}',
+  open: 'Open cameras',
+  takenAt: 'Taken at %{time}',
+  timeUnknown: 'Time taken unknown',
+  stale: 'Stale',
+  imageError: 'Image unavailable',
+  feedError: 'Camera feed unavailable',
+  fullScreenHint: 'Opens the image in full screen',
+  previous: 'Previous camera',
+  next: 'Next camera',
+  position: '%{number} of %{total}',
+  empty: { title: 'No cameras here', body: 'The operator lists no working camera for this terminal just now.' },
+};
