@@ -2,7 +2,14 @@ import { Resvg } from '@resvg/resvg-js';
 
 import { HULL_IMAGE_SIZE } from '../../src/map/constants';
 
-const COLORS = { navy: '#0b2239', white: '#ffffff', blue: '#1478d4', amber: '#ffb224', grey: '#aab6c2' };
+const COLORS = {
+  navy: '#0b2239',
+  white: '#ffffff',
+  blue: '#1478d4',
+  lightBlue: '#4d9fe6',
+  amber: '#ffb224',
+  grey: '#aab6c2',
+};
 
 /** SVG paths in a 48-unit square, bow up. */
 const PATHS = {
@@ -23,10 +30,6 @@ function drawHull(fill: string, dashArray = 'none'): string {
   return drawStroke(PATHS.hull, COLORS.white, 4) + body;
 }
 
-function drawWake(color: string): string {
-  return drawStroke(PATHS.wake, COLORS.white, 3.2) + drawStroke(PATHS.wake, color, 1.7);
-}
-
 /** A smaller hull inside a ring, like the terminal symbol that it covers. */
 function drawDocked(hull: string): string {
   const casing = `<circle cx="24" cy="24" r="14" fill="${COLORS.white}"/>`;
@@ -36,11 +39,12 @@ function drawDocked(hull: string): string {
 
 /** One PNG for each vessel state, keyed by output path. The states differ in shape as well as colour. */
 export function buildHullFiles(): Record<string, Uint8Array> {
+  const wake = drawStroke(PATHS.wake, COLORS.lightBlue, 1.7);
   const onTimeHull = `${drawHull(COLORS.blue)}<path d="${PATHS.deckhouse}" fill="${COLORS.white}"/>`;
   const lateHull = drawHull(COLORS.amber) + drawStroke(PATHS.stripes, COLORS.navy, 2);
   const drawings = {
-    underway: drawWake(COLORS.blue) + onTimeHull,
-    'underway-late': drawWake(COLORS.navy) + lateHull,
+    underway: wake + onTimeHull,
+    'underway-late': wake + lateHull,
     docked: drawDocked(onTimeHull),
     'docked-late': drawDocked(lateHull),
     'out-of-service': `<g transform="translate(6 7.5) scale(.75)">${drawHull(COLORS.grey)}${drawStroke(PATHS.cross, COLORS.navy, 2.2)}</g>`,

@@ -5,11 +5,11 @@ import { buildGlyphFiles } from './glyphs';
 import { buildHullFiles } from './hulls';
 import { CHART_DIRECTORY } from './layers';
 import { buildTileArchive } from './tiles';
-import { buildRouteTracks } from './tracks';
+import { buildTracksFile } from './tracks';
 
 const outputFiles = {
   'chart.pmtiles': await buildTileArchive(),
-  'tracks.json': Buffer.from(JSON.stringify(buildRouteTracks())),
+  'tracks.json': await buildTracksFile(),
   ...(await buildGlyphFiles()),
   ...buildHullFiles(),
 };

@@ -13,6 +13,9 @@ const SOURCE_LAYERS = ['shore_bands', 'land', 'lakes', 'graticule', 'ferry_route
 /** Byte offset of the bounds in a PMTiles v3 header: four little-endian int32 values, in degrees × 1e7. */
 const HEADER_BOUNDS_OFFSET = 102;
 
+/** Features appear this many levels before their `minzoom`. A phone frames the covered routes just below zoom 9. */
+const MIN_ZOOM_OFFSET = 1;
+
 type TileAddress = [zoom: number, x: number, y: number];
 type EncoderLayers = Parameters<typeof vtPbf.fromGeojsonVt>[0];
 type ArchiveMetadata = Parameters<S2PMTilesWriter['commit']>[0];
@@ -37,11 +40,13 @@ function listTileAddresses(): TileAddress[] {
   return addresses.sort((a, b) => zxyToTileId(...a) - zxyToTileId(...b));
 }
 
-/** Encodes one vector tile, without the features whose `minzoom` property exceeds its zoom. */
+/** Encodes one vector tile, without the features whose `minzoom` property is too high for it. */
 function encodeTile(indexes: Map<string, GeoJSONVT>, [zoom, x, y]: TileAddress): Uint8Array {
   const tileLayers: Record<string, unknown> = {};
   for (const [name, index] of indexes) {
-    const features = index.getTile(zoom, x, y)?.features.filter(({ tags }) => Number(tags?.minzoom ?? 0) <= zoom);
+    const features = index
+      .getTile(zoom, x, y)
+      ?.features.filter(({ tags }) => Number(tags?.minzoom ?? 0) <= zoom + MIN_ZOOM_OFFSET);
     if (features?.length) tileLayers[name] = { features };
   }
   // @types/vt-pbf declares each layer as a tile index, but the encoder takes a tile.

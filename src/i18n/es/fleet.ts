@@ -1,3 +1,53 @@
 import type { fleet as english } from '../en/fleet';
 
-export const fleet: typeof english = {};
+export const fleet: typeof english = {
+  unavailable: 'Posiciones no disponibles',
+  vesselNotFound: 'Ese barco no está enviando su posición.',
+  filterLabel: 'Filtrar por ruta',
+  groups: { all: 'Todas las rutas', other: 'Otras rutas', outOfService: 'Fuera de servicio' },
+  noRoute: 'Sin ruta asignada',
+  otherRoute: 'En otra ruta',
+  lateBy: '%{minutes}\u00a0min de retraso',
+  status: { underway: 'Navegando', docked: 'En el muelle', outOfService: 'Fuera de servicio', stale: 'Sin señal' },
+  activity: {
+    dockedAt: 'En el muelle de %{terminal}',
+    boundFor: 'Hacia %{terminal}',
+    arrivingAt: 'Hacia %{terminal}, llegada: %{time}',
+    lastSeen: 'Última posición %{age}',
+  },
+  card: {
+    speed: 'Velocidad',
+    knots: 'nudos',
+    departure: 'Salida',
+    leftDock: 'ya zarpó',
+    scheduled: 'programada',
+    eta: 'Llegada',
+    arrivesIn: 'en %{duration}',
+    arriving: 'llegando',
+    nextSailing: 'Próxima salida: %{time} de %{terminal}',
+  },
+  summary: {
+    loading: 'Buscando los barcos…',
+    noPositions: 'Aún no hay posiciones',
+    inService: { one: '1 barco en servicio', other: '%{count} barcos en servicio' },
+    late: { one: '1 con retraso', other: '%{count} con retraso' },
+    updated: 'Actualizado %{age}',
+  },
+  list: {
+    title: 'Flota',
+    open: 'Lista',
+    openLabel: 'Lista de barcos',
+    emptyTitle: 'No hay barcos que mostrar',
+    emptyBody: 'Los barcos aparecen aquí en cuanto envían su posición.',
+  },
+  chart: {
+    attribution: '© colaboradores de OpenStreetMap · GeoNames · GSHHG · No\u00a0apta\u00a0para\u00a0navegar',
+    fleetLabel: 'Carta náutica de la flota. Los mismos barcos están en la lista.',
+    pickerLabel: 'Carta náutica con un marcador en el centro. Arrastra o toca para moverlo.',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    showPosition: 'Mostrar mi posición',
+    failedTitle: 'No se pudo abrir la carta',
+    failedBody: 'Libera espacio en este teléfono e inténtalo de nuevo.',
+  },
+};

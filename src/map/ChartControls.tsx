@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { toLngLat } from './geometry';
+import type { CameraController } from './useCamera';
+import { useRiderPosition } from './useRiderPosition';
+import { useI18n } from '../hooks/useI18n';
+import { spacing } from '../theme/tokens';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+
+const RIDER_ZOOM = 12;
+
+/** Zoom buttons, and a button that centres the chart on the rider when their position is known. */
+export function ChartControls({ camera }: { camera: CameraController }) {
+  const { t } = useI18n();
+  const riderPosition = useRiderPosition();
+  return (
+    <View style={styles.controls}>
+      {riderPosition && (
+        <Card flush>
+          <IconButton
+            icon="my-location"
+            label={t('fleet.chart.showPosition')}
+            onPress={() => camera.moveTo({ center: toLngLat(riderPosition), zoom: RIDER_ZOOM })}
+          />
+        </Card>
+      )}
+      <Card flush>
+        <IconButton icon="add" color="text" label={t('fleet.chart.zoomIn')} onPress={() => camera.zoomBy(1)} />
+        <Divider />
+        <IconButton icon="remove" color="text" label={t('fleet.chart.zoomOut')} onPress={() => camera.zoomBy(-1)} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { alignSelf: 'flex-end', gap: spacing.sm } });
