@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { metresBetween, type Point, type Terminal, TERMINALS } from '@dockward/core';
+import { metresBetween, MIN_PLACE_QUERY_LENGTH, type Point, type Terminal, TERMINALS } from '@dockward/core';
 import type { FeatureCollection, Point as PointGeometry } from 'geojson';
 
 import { createEntry, type Entry } from './entry';
 import { normalizeName } from './normalize';
+import { listIndexTerms, type TermQuery } from './searchTerms';
 
 const CHART_NAMES_URL = new URL('../../assets/chart/layers/names.geojson', import.meta.url);
 
@@ -57,6 +58,26 @@ const TOWNS = [
 
 /** The entries that need no import. */
 export const BUILT_IN_ENTRIES: readonly Entry[] = [...TOWNS, ...TERMINALS.flatMap(createTerminalEntries)];
+
+/** These entries are few enough to index under every prefix of every term. */
+function indexByPrefix(entries: readonly Entry[]): Map<string, Set<Entry>> {
+  const entriesByPrefix = new Map<string, Set<Entry>>();
+  for (const entry of entries) {
+    for (const term of listIndexTerms(entry.nameKey)) {
+      for (let length = MIN_PLACE_QUERY_LENGTH; length <= term.length; length += 1) {
+        const prefix = term.slice(0, length);
+        entriesByPrefix.set(prefix, (entriesByPrefix.get(prefix) ?? new Set<Entry>()).add(entry));
+      }
+    }
+  }
+  return entriesByPrefix;
+}
+
+const ENTRIES_BY_PREFIX = indexByPrefix(BUILT_IN_ENTRIES);
+
+export function findBuiltInEntries({ terms, prefixes }: TermQuery): Entry[] {
+  return [...new Set([...terms, ...prefixes].flatMap((term) => [...(ENTRIES_BY_PREFIX.get(term) ?? [])]))];
+}
 
 export function findNearestTown(point: Point): Entry {
   return TOWNS.reduce((nearest, town) => (metresBetween(point, town) < metresBetween(point, nearest) ? town : nearest));

@@ -38,7 +38,7 @@ export function parseQuery(text: string): PlaceQuery {
   const mayStartWithSuffix = houseNumber?.suffix === '' && tokens.length > 1 && /^[^nsew\d]$/.test(firstToken);
   const lastIndex = tokens.findLastIndex((token) => !TRAILER_TOKEN_PATTERN.test(token));
   // With nothing to qualify, "se" is the start of "Seattle" rather than a direction.
-  const isLoneWord = houseNumber === null && tokens.length === 1;
+  const isLoneWord = tokens.length === 1;
   const words = tokens.map((token, index): QueryWord => ({
     ...resolveWord(token),
     ...(isLoneWord && { role: 'name' }),

@@ -2,7 +2,7 @@ import { metresBetween } from '@dockward/core';
 
 import type { Entry } from './entry';
 import type { PlaceQuery, QueryWord } from './query';
-import { scoreName, WORD_COST } from './scoring';
+import { createNameScorer, WORD_COST } from './scoring';
 
 export interface RankedEntry<Item extends Entry = Entry> {
   entry: Item;
@@ -21,28 +21,18 @@ const NEARBY_TOWN_COST_PER_M = 1 / 10_000;
 /** Orders entries that match equally well. */
 const KIND_COST: Record<Entry['kind'], number> = { town: 0, postcode: 0, terminal: 0.1, landmark: 0.3, street: 0.4 };
 
-/** Candidates share few distinct names and towns, so each is scored once. */
-function createNameScorer(words: QueryWord[]): (nameKey: string) => number {
-  const costs = new Map<string, number>();
-  return (nameKey) => {
-    const cost = costs.get(nameKey) ?? scoreName(words, nameKey);
-    costs.set(nameKey, cost);
-    return cost;
-  };
-}
-
 function createLocalityScorer(words: QueryWord[], towns: Entry[]): (entry: Entry) => number {
   if (words.length === 0) return () => 0;
   const scoreKey = createNameScorer(words);
-  let namedTowns: Entry[] | undefined;
+  const namedTowns = towns.filter(({ nameKey }) => scoreKey(nameKey) <= MAX_COST);
   return (entry) => {
-    namedTowns ??= towns.filter(({ nameKey }) => scoreKey(nameKey) <= MAX_COST);
-    const nearbyTownCosts = namedTowns.map((town) => {
+    let cost = scoreKey(entry.localityKey);
+    for (const town of namedTowns) {
       const distanceM = metresBetween(entry, town);
-      if (distanceM > NEARBY_TOWN_RADIUS_M) return Infinity;
-      return scoreKey(town.nameKey) + NEARBY_TOWN_COST + distanceM * NEARBY_TOWN_COST_PER_M;
-    });
-    return Math.min(scoreKey(entry.localityKey), ...nearbyTownCosts);
+      if (distanceM > NEARBY_TOWN_RADIUS_M) continue;
+      cost = Math.min(cost, scoreKey(town.nameKey) + NEARBY_TOWN_COST + distanceM * NEARBY_TOWN_COST_PER_M);
+    }
+    return cost;
   };
 }
 
@@ -51,9 +41,14 @@ function createSplitScorer(words: QueryWord[], nameWordCount: number, towns: Ent
   const scoreKey = createNameScorer(words.slice(0, nameWordCount));
   const scoreLocality = createLocalityScorer(words.slice(nameWordCount), towns);
   return (entry) => {
-    const nameCost = scoreKey(entry.nameKey);
-    return nameCost > MAX_COST ? Infinity : nameCost + scoreLocality(entry);
+    const localityCost = scoreLocality(entry);
+    return localityCost > MAX_COST ? Infinity : localityCost + scoreKey(entry.nameKey);
   };
+}
+
+/** `word` is undefined when every word belongs to the name. */
+function canBeginLocality(word: QueryWord | undefined): boolean {
+  return !word || !(word.isOptional || word.role === 'streetType' || /^\d/.test(word.token));
 }
 
 /** Almost any short text is one edit from part of some name, so it has to match more closely. */
@@ -74,7 +69,7 @@ export function rankEntries<Item extends Entry>(
   const towns = context.filter(({ kind }) => kind === 'town');
   const splitScorers = words
     .map((_word, index) => index + 1)
-    .filter((nameWordCount) => !words[nameWordCount]?.isOptional)
+    .filter((nameWordCount) => canBeginLocality(words[nameWordCount]))
     .map((nameWordCount) => createSplitScorer(words, nameWordCount, towns));
   const maxCost = getMaxCost(query);
 

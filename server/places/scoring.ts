@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { QueryWord } from './query';
 import { canHaveTypo, isWithinOneEdit } from './typos';
 import { resolveWord, type Word } from './vocabulary';
@@ -13,6 +15,13 @@ export const WORD_COST = {
   typo: 4,
   extraQualifier: 4,
 };
+
+const NAME_CACHE_SIZE = 10_000;
+
+interface Name {
+  words: Word[];
+  spellings: string[];
+}
 
 interface Pairing {
   nameIndex: number;
@@ -72,7 +81,7 @@ function isNameIdentified(queryWords: QueryWord[], nameWords: Word[], pairedInde
 function scoreUnpairedWord(queryWord: QueryWord, followsEveryPair: boolean): number {
   if (queryWord.isOptional) return 0;
   if (queryWord.role !== 'name') return WORD_COST.extraQualifier;
-  return followsEveryPair && /^(\d*[a-z]?)$/.test(queryWord.token) ? WORD_COST.bareUnit : Infinity;
+  return followsEveryPair && /^(\d|[a-z]$)/.test(queryWord.token) ? WORD_COST.bareUnit : Infinity;
 }
 
 function scoreWords(queryWords: QueryWord[], nameWords: Word[]): number {
@@ -94,28 +103,60 @@ function scoreWords(queryWords: QueryWord[], nameWords: Word[]): number {
   return cost;
 }
 
+const respellWord = (word: QueryWord, token: string): QueryWord => ({ ...word, ...resolveWord(token), token });
+
 /** `queryWords` with one space added or removed so as to spell words of the name, or null if none does. */
-function correctSpacing(queryWords: QueryWord[], nameWords: Word[]): QueryWord[] | null {
-  const isSpelling = (token: string) => nameWords.some(({ spellings }) => spellings.includes(token));
-  const respell = (word: QueryWord, token: string) => ({ ...word, ...resolveWord(token), token });
+function correctSpacing(queryWords: QueryWord[], spellings: string[]): QueryWord[] | null {
   for (const [index, word] of queryWords.entries()) {
+    const { token } = word;
     const nextWord = queryWords[index + 1];
-    if (nextWord && isSpelling(word.token + nextWord.token)) {
-      return queryWords.toSpliced(index, 2, respell(nextWord, word.token + nextWord.token));
+    if (nextWord && spellings.includes(token + nextWord.token)) {
+      return queryWords.toSpliced(index, 2, respellWord(nextWord, token + nextWord.token));
     }
-    for (const { spellings } of nameWords) {
-      const head = spellings.find((each) => word.token.startsWith(each) && isSpelling(word.token.slice(each.length)));
-      if (head)
-        return queryWords.toSpliced(index, 1, respell(word, head), respell(word, word.token.slice(head.length)));
-    }
+    const head = spellings.find(
+      (spelling) => token.startsWith(spelling) && spellings.includes(token.slice(spelling.length)),
+    );
+    if (head)
+      return queryWords.toSpliced(index, 1, respellWord(word, head), respellWord(word, token.slice(head.length)));
   }
   return null;
 }
 
-/** The cost of reading `queryWords` as the name with `nameKey`: 0 when they are the same, Infinity when unrelated. */
-export function scoreName(queryWords: QueryWord[], nameKey: string): number {
-  const nameWords = nameKey.split(' ').map(resolveWord);
-  const respacedWords = correctSpacing(queryWords, nameWords);
-  const respacedCost = respacedWords ? WORD_COST.misplacedSpace + scoreWords(respacedWords, nameWords) : Infinity;
-  return Math.min(scoreWords(queryWords, nameWords), respacedCost);
+function parseNameKey(nameKey: string): Name {
+  const words = nameKey.split(' ').map(resolveWord);
+  return { words, spellings: words.flatMap(({ spellings }) => spellings) };
+}
+
+const nameCache = new LRUCache<string, Name>({ max: NAME_CACHE_SIZE, memoMethod: parseNameKey });
+
+/** A necessary condition for a match, and far cheaper than scoring: `token` resembles `spelling` or overlaps one end. */
+function mayMatch(token: string, spelling: string): boolean {
+  const longer = token.length > spelling.length ? token : spelling;
+  const shorter = longer === token ? spelling : token;
+  return longer.startsWith(shorter) || longer.endsWith(shorter) || isWithinOneEdit(token, spelling);
+}
+
+function scoreName(queryWords: QueryWord[], { words, spellings }: Name): number {
+  const respacedWords = correctSpacing(queryWords, spellings);
+  const respacedCost = respacedWords ? WORD_COST.misplacedSpace + scoreWords(respacedWords, words) : Infinity;
+  return Math.min(scoreWords(queryWords, words), respacedCost);
+}
+
+/**
+ * The returned function gives the cost of reading `queryWords` as a name: 0 when they are the same, Infinity when they
+ * are unrelated. Candidates share few distinct names and towns, so each is scored once.
+ */
+export function createNameScorer(queryWords: QueryWord[]): (nameKey: string) => number {
+  const requiredWords = queryWords.filter((word) => scoreUnpairedWord(word, true) === Infinity);
+  const costs = new Map<string, number>();
+  return (nameKey) => {
+    let cost = costs.get(nameKey);
+    if (cost === undefined) {
+      const name = nameCache.memo(nameKey);
+      const isPossible = requiredWords.every(({ token }) => name.spellings.some((each) => mayMatch(token, each)));
+      cost = isPossible ? scoreName(queryWords, name) : Infinity;
+      costs.set(nameKey, cost);
+    }
+    return cost;
+  };
 }

@@ -1,12 +1,12 @@
-import { inRegion, metresBetween, type PlaceMatch, type Point, Refusal } from '@dockward/core';
+import { formatCoordinates, inRegion, metresBetween, type PlaceMatch, type Point, Refusal } from '@dockward/core';
 
 import { formatHouseNumber, type HouseNumber } from './addressLine';
 import { parseCoordinates } from './coordinates';
 import { type Entry, formatEntryLabel } from './entry';
-import { BUILT_IN_ENTRIES } from './gazetteer';
+import { findBuiltInEntries } from './gazetteer';
 import { parseQuery, type PlaceQuery } from './query';
 import { rankEntries, selectBest } from './ranking';
-import { buildSearchQuery } from './searchTerms';
+import { buildNameQuery, buildTownQuery } from './searchTerms';
 import { findAdjacentAddresses, findEntriesByTerms, findStreetsWithNumber } from './storage';
 import type { Database } from '../db/database';
 
@@ -31,7 +31,7 @@ function createMatch(kind: PlaceMatch['kind'], label: string, { lat, lon }: Poin
 
 function createCoordinatesMatch(point: Point): PlaceMatch {
   if (!inRegion(point)) throw new Refusal('outside_region', 'Those coordinates are outside the covered region.');
-  return createMatch('coordinates', `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`, point);
+  return createMatch('coordinates', formatCoordinates(point), point);
 }
 
 function scoreHouseNumber(typed: HouseNumber, found: HouseNumber): number {
@@ -43,12 +43,13 @@ function scoreHouseNumber(typed: HouseNumber, found: HouseNumber): number {
 async function searchAddresses(db: Database, query: PlaceQuery, houseNumber: HouseNumber): Promise<PlaceMatch[]> {
   // The first letters of a name are shared by thousands of streets, so the house number narrows them instead.
   const isNameIncomplete = query.words.every(({ role, isLast }) => isLast || role !== 'name');
+  const townQuery = buildTownQuery(query.words);
   const storedEntries = [
-    ...(await findEntriesByTerms(db, buildSearchQuery(query.words))),
+    ...(await findEntriesByTerms(db, buildNameQuery(query.words), townQuery)),
     ...(isNameIncomplete ? await findStreetsWithNumber(db, houseNumber.number) : []),
   ];
   const streets = storedEntries.filter(({ kind }) => kind === 'street');
-  const rankedStreets = rankEntries(query, streets, [...BUILT_IN_ENTRIES, ...storedEntries]);
+  const rankedStreets = rankEntries(query, streets, [...findBuiltInEntries(townQuery), ...storedEntries]);
   const bestStreets = selectBest(rankedStreets, OTHER_NUMBER_COST);
   const streetsById = new Map(bestStreets.map((street) => [street.entry.id, street]));
 
@@ -73,7 +74,9 @@ function isSamePlace(a: Entry, b: Entry): boolean {
 }
 
 async function searchNames(db: Database, query: PlaceQuery): Promise<PlaceMatch[]> {
-  const candidates = [...BUILT_IN_ENTRIES, ...(await findEntriesByTerms(db, buildSearchQuery(query.words)))];
+  const [nameQuery, townQuery] = [buildNameQuery(query.words), buildTownQuery(query.words)];
+  const storedEntries = await findEntriesByTerms(db, nameQuery, townQuery);
+  const candidates = [...findBuiltInEntries(nameQuery), ...findBuiltInEntries(townQuery), ...storedEntries];
   const entries: Entry[] = [];
   for (const { entry } of selectBest(rankEntries(query, candidates, candidates))) {
     if (!entries.some((listedEntry) => isSamePlace(entry, listedEntry))) entries.push(entry);

@@ -1,10 +1,12 @@
 import type { QueryWord } from './query';
-import { canHaveTypo, listDeletions } from './typos';
-import { resolveWord } from './vocabulary';
+import { canHaveTypo, isWithinOneEdit, listDeletions } from './typos';
+import { QUALIFIER_SPELLINGS, resolveWord } from './vocabulary';
 
-/** A name's first words are enough to retrieve it, and the limit bounds the work of a long query. */
-const MAX_RETRIEVAL_WORDS = 3;
-const MIN_PREFIX_LENGTH = 3;
+/** Selects the entries that have one of `terms`, or a term that starts with one of `prefixes`. All are alphanumeric. */
+export interface TermQuery {
+  terms: string[];
+  prefixes: string[];
+}
 
 /** Concatenates adjacent alphabetic tokens, so that "Sandpoint" and "Sand Point" retrieve each other. */
 function joinAdjacentTokens(tokens: string[]): string[] {
@@ -25,27 +27,38 @@ export function listIndexTerms(nameKey: string): string[] {
   return [...new Set([...spellings, ...spellings.flatMap(listTypoTerms), ...joinedTerms])];
 }
 
-/** The start of `token` before a direction or street type that lacks its space, as "main" in "mainst". */
+/** The rest of `token` beside a qualifier that lacks its space, as "main" in "mainst". */
 function listUnjoinedNames(token: string): string[] {
-  return Array.from(token, (_letter, index) => [token.slice(0, index), token.slice(index)] as const).flatMap(
-    ([head, tail]) => [
-      ...(resolveWord(tail).role === 'name' ? [] : [head]),
-      ...(resolveWord(head).role === 'name' ? [] : [tail]),
-    ],
-  );
+  return [
+    ...QUALIFIER_SPELLINGS.filter((spelling) => token.startsWith(spelling)).map(({ length }) => token.slice(length)),
+    ...QUALIFIER_SPELLINGS.filter((spelling) => token.endsWith(spelling)).map(({ length }) => token.slice(0, -length)),
+  ].filter(Boolean);
 }
 
-/** A PostgreSQL tsquery for every entry that could match `words`. Tokens are alphanumeric, so none needs quoting. */
-export function buildSearchQuery(words: QueryWord[]): string {
-  const leadingWords = words.filter(({ role }) => role === 'name').slice(0, MAX_RETRIEVAL_WORDS);
-  const alphabeticWords = leadingWords.filter(({ token }) => canHaveTypo(token));
+/** Retrieves by `looseWords`, however they were typed, and by the qualifiers and joined pairs of `words`. */
+function buildTermQuery(words: QueryWord[], looseWords: QueryWord[]): TermQuery {
+  const tokens = looseWords.map(({ token }) => token).filter(canHaveTypo);
   const terms = [
-    ...leadingWords.map(({ canonical }) => canonical),
-    // Later words retrieve the town or neighborhood that ends the query.
-    ...words.map(({ canonical }) => canonical).filter((canonical) => !/\d/.test(canonical)),
-    ...alphabeticWords.flatMap(({ token }) => [token, ...listDeletions(token), ...listUnjoinedNames(token)]),
-    ...alphabeticWords.filter(({ token }) => token.length >= MIN_PREFIX_LENGTH).map(({ token }) => `${token}:*`),
+    ...words.filter((word) => word.role !== 'name' || looseWords.includes(word)).map(({ canonical }) => canonical),
+    ...tokens.flatMap((token) => [...listDeletions(token), ...listUnjoinedNames(token)]),
     ...joinAdjacentTokens(words.map(({ token }) => token)),
   ];
-  return [...new Set(terms)].filter(Boolean).join(' | ');
+  return { terms: [...new Set(terms)], prefixes: tokens };
+}
+
+function mayBeGarbledQualifier({ token }: QueryWord): boolean {
+  return !/^\d/.test(token) && QUALIFIER_SPELLINGS.some((spelling) => isWithinOneEdit(token, spelling));
+}
+
+/** Retrieves every entry whose name could begin `words`. The first word that is surely part of a name is enough. */
+export function buildNameQuery(words: QueryWord[]): TermQuery {
+  const nameWords = words.filter(({ role }) => role === 'name');
+  const certainIndex = nameWords.findIndex((word) => !word.isOptional && !mayBeGarbledQualifier(word));
+  return buildTermQuery(words, nameWords.slice(0, certainIndex === 0 ? 1 : 2));
+}
+
+/** Retrieves every town that could end `words`. */
+export function buildTownQuery(words: QueryWord[]): TermQuery {
+  const laterWords = words.slice(1).filter(({ role, isOptional }) => role === 'name' && !isOptional);
+  return buildTermQuery(laterWords, laterWords);
 }

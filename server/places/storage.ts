@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { HouseNumber } from './addressLine';
 import type { AddressPoint, Entry } from './entry';
-import { listIndexTerms } from './searchTerms';
+import { listIndexTerms, type TermQuery } from './searchTerms';
 import type { Database } from '../db/database';
 import type { ProgressReporter } from '../imports/progress';
 
@@ -27,10 +27,20 @@ const ADDRESSES_PER_PROGRESS_REPORT = 250_000;
 const ENTRY_COLUMNS = sql`
   id, kind, name, locality, name_key as "nameKey", locality_key as "localityKey", postcodes, lat, lon`;
 
-export async function findEntriesByTerms(db: Database, searchQuery: string): Promise<StoredEntry[]> {
+function formatTsQuery({ terms, prefixes }: TermQuery): string | null {
+  return [...terms, ...prefixes.map((prefix) => `${prefix}:*`)].join(' | ') || null;
+}
+
+/** The entries of any kind that match `nameQuery`, and the towns that match `townQuery`. */
+export async function findEntriesByTerms(
+  db: Database,
+  nameQuery: TermQuery,
+  townQuery: TermQuery,
+): Promise<StoredEntry[]> {
   const { rows } = await sql<StoredEntry>`
     select ${ENTRY_COLUMNS} from place_entries
-    where search_terms @@ ${searchQuery}::tsquery
+    where search_terms @@ ${formatTsQuery(nameQuery)}::tsquery
+      or (kind = 'town' and search_terms @@ ${formatTsQuery(townQuery)}::tsquery)
     limit ${MAX_CANDIDATES}`.execute(db);
   return rows;
 }

@@ -38,9 +38,10 @@ function createPostcodeEntry(postcode: string, segments: Segment[]): ImportedEnt
 }
 
 function createPostcodeEntries(segments: Segment[]): Map<string, ImportedEntry> {
-  const postcodes = new Set(segments.map(({ postcode }) => postcode).filter(Boolean));
-  const listSegments = (postcode: string) => segments.filter((segment) => segment.postcode === postcode);
-  return new Map([...postcodes].map((postcode) => [postcode, createPostcodeEntry(postcode, listSegments(postcode))]));
+  const segmentsByPostcode = new Map<string, Segment[]>(segments.map(({ postcode }) => [postcode, []]));
+  for (const segment of segments) segmentsByPostcode.get(segment.postcode)?.push(segment);
+  segmentsByPostcode.delete('');
+  return new Map([...segmentsByPostcode].map(([postcode, group]) => [postcode, createPostcodeEntry(postcode, group)]));
 }
 
 /** Identifies a grid cell: about 10 km wide for a `decimalCount` of 1, and 1 km for 2. */

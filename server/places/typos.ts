@@ -15,7 +15,8 @@ export function isWithinOneEdit(a: string, b: string): boolean {
   if (Math.abs(a.length - b.length) > 1) return false;
   let index = 0;
   while (index < a.length && a[index] === b[index]) index += 1;
-  const haveEqualTails = (aOffset: number, bOffset: number) => a.slice(index + aOffset) === b.slice(index + bOffset);
+  if (a.length > b.length) return a.endsWith(b.slice(index));
+  if (a.length < b.length) return b.endsWith(a.slice(index));
   const isTransposed = a[index] === b[index + 1] && a[index + 1] === b[index];
-  return haveEqualTails(1, 1) || haveEqualTails(1, 0) || haveEqualTails(0, 1) || (isTransposed && haveEqualTails(2, 2));
+  return a.endsWith(b.slice(index + (isTransposed ? 2 : 1)));
 }

@@ -77,6 +77,10 @@ const WORDS_BY_SPELLING = new Map([
   ...indexBySpelling([...NAME_WORD_SPELLINGS, ...ORDINAL_SPELLINGS], 'name'),
 ]);
 
+export const QUALIFIER_SPELLINGS = [...DIRECTION_SPELLINGS, ...STREET_TYPE_SPELLINGS].flatMap((line) =>
+  line.split(' '),
+);
+
 /** The word that `token` spells. The canonical form of an ordinal is its digits, whatever suffix was typed. */
 export function resolveWord(token: string): Word {
   const knownWord = WORDS_BY_SPELLING.get(token);

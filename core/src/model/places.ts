@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { Point } from '../geo';
 import { IsoTime } from '../time';
 
-export const Place = Point.extend({ id: z.string(), label: z.string(), createdAt: IsoTime });
+export const Place = Point.extend({
+  id: z.string(),
+  label: z.string(),
+  /** The label of the search match that it was saved from, if any. */
+  address: z.string().optional(),
+  createdAt: IsoTime,
+});
 export type Place = z.infer<typeof Place>;
 
 export const MIN_PLACE_QUERY_LENGTH = 2;
@@ -26,3 +32,8 @@ export type PlaceMatch = z.infer<typeof PlaceMatch>;
 
 export const PlacesReply = z.object({ places: z.array(PlaceMatch) });
 export type PlacesReply = z.infer<typeof PlacesReply>;
+
+/** Decimal degrees to about a metre, as in "47.62500, -122.52000". */
+export function formatCoordinates({ lat, lon }: Point): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

@@ -13,14 +13,14 @@ const OPENADDRESSES_HEADER = 'LON,LAT,NUMBER,STREET,UNIT,CITY,DISTRICT,REGION,PO
 function formatStreetRows([street, town, postcode, first, last]: SampleStreet, numberStep: number): string {
   const [firstNumber, firstLat, firstLon] = first;
   const [lastNumber, lastLat, lastLon] = last;
-  let rows = '';
+  const rows: string[] = [];
   for (let number = firstNumber; number <= lastNumber; number += numberStep) {
     const fraction = (number - firstNumber) / (lastNumber - firstNumber);
     const lat = (firstLat + fraction * (lastLat - firstLat)).toFixed(7);
     const lon = (firstLon + fraction * (lastLon - firstLon)).toFixed(7);
-    rows += `${lon},${lat},${number},${street},,${town},,WA,${postcode},,\n`;
+    rows.push(`${lon},${lat},${number},${street},,${town},,WA,${postcode},,\n`);
   }
-  return rows;
+  return rows.join('');
 }
 
 /** Writes `streets` as an OpenAddresses CSV file, passes its path to `callback`, and then removes it. */

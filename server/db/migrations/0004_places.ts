@@ -16,6 +16,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       search_terms tsvector not null
     );
     create index place_entries_search_terms on place_entries using gin (search_terms) with (fastupdate = off);
+    create index place_entries_town_search_terms on place_entries using gin (search_terms) with (fastupdate = off)
+      where kind = 'town';
 
     create table place_addresses (
       street_id integer not null,
