@@ -1,1 +1,85 @@
-export const places = {};
+export const places = {
+  typeAddress: 'Type an address',
+  pickOnMap: 'Pick on the map',
+  clearText: 'Clear text',
+  start: {
+    title: 'Start point',
+    from: 'From %{name}',
+    fromDevice: 'From your location',
+    none: 'No start point yet',
+    device: 'Current location',
+    deviceDetail: 'Wherever you are when you open Dockward',
+    openSettings: 'Open settings',
+    denied: {
+      summary: 'Needs your permission',
+      title: 'Location is off for Dockward',
+      body: 'Allow it in your phone’s settings, or use a saved place.',
+    },
+    unavailable: {
+      summary: 'Not available just now',
+      title: 'Your location cannot be found',
+      body: 'Check that location is on in your phone’s settings, or use a saved place.',
+    },
+  },
+  search: {
+    title: 'Find an address',
+    label: 'Address or place',
+    placeholder: 'Number, street and town',
+    hint: 'You can also type a town or a ferry terminal, or paste coordinates.',
+    failed: 'Search unavailable',
+    matchCount: { one: '1 match', other: '%{count} matches' },
+    approximate: 'Approximate: the nearest known number',
+    noMatches: {
+      title: 'Nothing found',
+      body: 'Check the spelling, try just the town, or pick the spot on the map.',
+    },
+    kinds: {
+      street: 'Middle of the street',
+      town: 'Town or area',
+      postcode: 'ZIP code',
+      terminal: 'Terminal entrance',
+      landmark: 'Landmark',
+      coordinates: 'Coordinates',
+    },
+  },
+  map: {
+    hint: 'Move the map until the pin is where you set off.',
+    confirm: 'Use this spot',
+    defaultName: 'Pinned spot',
+  },
+  outsideRegion: {
+    title: 'Too far from the ferries',
+    body: 'Dockward covers trips that start in or near Washington State. Choose a spot there instead.',
+  },
+  name: {
+    addTitle: 'Save this place',
+    renameTitle: 'Rename place',
+    label: 'Name',
+    suggestions: 'Suggested names',
+    home: 'Home',
+    work: 'Work',
+    saveAsStart: 'Save and start here',
+    unsaved: 'This name is not saved yet',
+    discard: 'Discard',
+    errors: {
+      blank: 'Give this place a name.',
+      tooLong: 'Use %{max} characters or fewer.',
+      duplicate: 'You already have a place with this name.',
+    },
+  },
+  list: {
+    add: 'Add a place',
+    saveDevice: 'Save current location',
+    defaultDeviceName: 'My spot',
+    rename: 'Rename %{name}',
+    delete: 'Delete %{name}',
+    empty: {
+      title: 'No saved places',
+      body: 'Save home, work or anywhere else you set off from, and see your odds from there.',
+    },
+  },
+  delete: {
+    question: 'Delete %{name}?',
+    body: 'Reminders that start from here keep working.',
+  },
+};
