@@ -1,12 +1,74 @@
-import { type Point, Refusal, type TransitReply } from '@dockward/core';
+import { inRegion, type Point, Refusal, type SourceStatus, TransitQuery, TransitReply } from '@dockward/core';
 
+import { createDatasetLoader } from '../imports/loader';
+import { pacificIso, serviceDate } from '../pacific';
 import type { Base, Subject } from '../subject';
+import { isUrl } from './download';
+import { createJourneyPlanner } from './planner';
+import { createRealtimePoller } from './realtime/poller';
+import { createRefresher } from './refresher';
+import { findExpiredFeeds } from './serviceDays';
+import { getDatasetDirectory, readTimetable } from './timetable';
+
+const POLL_INTERVAL_MS = 60_000;
 
 export interface TransitPlanner {
   /** Rejects with a `Refusal` when the start is outside the region, or no timetable covers that day. */
   findOptions(origin: Point, terminalId: number, arriveBy: Date, now: Date): Promise<TransitReply>;
 }
 
-export async function createTransit(_base: Base, _dataDir: string): Promise<TransitPlanner & Subject> {
-  return { findOptions: () => Promise.reject(new Refusal('not_imported', 'No timetable has been imported.')) };
+async function loadVersion(versionDirectory: string) {
+  const timetable = await readTimetable(versionDirectory);
+  const { sources } = timetable;
+  return { sources, planner: createJourneyPlanner(timetable), realtime: createRealtimePoller(sources) };
+}
+
+export async function createTransit(
+  { clock, log }: Pick<Base, 'clock' | 'log'>,
+  dataDir: string,
+): Promise<TransitPlanner & Subject> {
+  const loader = createDatasetLoader('transit reload', getDatasetDirectory(dataDir), loadVersion);
+  const refresher = createRefresher(dataDir, log);
+  // An unreadable timetable fails this endpoint alone.
+  await loader.reloadJob
+    .run(clock.now())
+    .catch((error: unknown) => log.warn({ reason: String(error) }, 'Timetable not loaded'));
+
+  async function findOptions(origin: Point, terminalId: number, arriveBy: Date, now: Date): Promise<TransitReply> {
+    if (!inRegion(origin)) throw new Refusal('outside_region', 'The start point is outside the region.');
+    const loaded = loader.getData();
+    if (!loaded) throw new Refusal('not_imported', 'No timetable has been imported. Run import:transit.');
+    const plan = loaded.planner.planJourneys(origin, terminalId, arriveBy, loaded.realtime.getSnapshot());
+    return { asOf: pacificIso(now), ...plan };
+  }
+
+  const hasRemoteFeeds = () => loader.getData()?.sources.some(({ location }) => isUrl(location)) ?? false;
+
+  async function pollSources(now: Date): Promise<void> {
+    if (hasRemoteFeeds()) refresher.startIfDue(now);
+    await loader.getData()?.realtime.pollFeeds(now);
+  }
+
+  function getSources(): Record<string, SourceStatus> {
+    const loaded = loader.getData();
+    const { fetchedAt, healthy } = loader.getStatus();
+    const isCurrent = findExpiredFeeds(loaded?.sources ?? [], serviceDate(clock.now())).length === 0;
+    return {
+      transit: { fetchedAt, healthy: healthy && isCurrent },
+      ...(hasRemoteFeeds() && { transitRefresh: refresher.getStatus() }),
+      ...loaded?.realtime.getStatuses(),
+    };
+  }
+
+  return {
+    findOptions,
+    routes(api) {
+      api.get('/transit', { schema: { querystring: TransitQuery, response: { 200: TransitReply } } }, ({ query }) =>
+        findOptions(query.from, query.to, new Date(query.arriveBy), clock.now()),
+      );
+    },
+    jobs: [loader.reloadJob, { name: 'transit poll', everyMs: POLL_INTERVAL_MS, run: pollSources }],
+    sources: getSources,
+    close: refresher.close,
+  };
 }

@@ -12,6 +12,10 @@ export const TransitLeg = z.object({
   mode: TransitMode,
   /** Empty on foot. */
   line: z.string(),
+  /** The line's descriptive name, as in "Port Orchard Foot Ferry". Absent on foot. */
+  lineName: z.string().nullish(),
+  /** Absent on foot. */
+  agency: z.string().optional(),
   headsign: z.string().nullable(),
   /** A stop's name; null for the rider's start point. */
   from: z.string().nullable(),
@@ -56,5 +60,7 @@ export const TransitReply = z.object({
   options: z.array(TransitOption),
   /** Agencies whose timetable has run out, and whose trips are therefore missing. */
   expired: z.array(z.string()),
+  /** False when no stop is within walking distance of the start point. */
+  stopNearby: z.boolean().optional(),
 });
 export type TransitReply = z.infer<typeof TransitReply>;
