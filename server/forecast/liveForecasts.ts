@@ -1,6 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type Forecast, PLANNING_DAYS, RouteId, type Sailing, sailingStatus, weekdayOf } from '@dockward/core';
+import {
+  type Forecast,
+  MAX_DELAY_MIN,
+  PLANNING_DAYS,
+  RouteId,
+  type Sailing,
+  sailingStatus,
+  weekdayOf,
+} from '@dockward/core';
 import { LRUCache } from 'lru-cache';
 
 import { serviceDate, serviceDayStart } from '../pacific';
@@ -32,7 +40,7 @@ export type ForecastSailings = (sailings: Sailing[], model: Model | null, state:
 function forecastDay(model: Model | null, { weekday, now, legs }: DayInput): Map<string, Forecast> {
   const forecastByLegKey = new Map<string, Forecast>();
   for (const [index, leg] of legs.entries()) {
-    if (hasDeparted(leg) || leg.isUnobserved) continue;
+    if (hasDeparted(leg) || now - leg.scheduledAt > MAX_DELAY_MIN) continue;
     forecastByLegKey.set(getLegKey(leg), predictDelay(model, createContext(leg, legs.slice(0, index), now), weekday));
   }
   return forecastByLegKey;

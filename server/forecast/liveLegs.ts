@@ -1,4 +1,4 @@
-import { type Sailing, sailingStatus, type Vessel } from '@dockward/core';
+import { type Sailing, type Vessel } from '@dockward/core';
 
 import { type Departure, getLegKey, type Leg, normalizeVesselName, toEpochMinute } from './model/legs';
 
@@ -12,20 +12,16 @@ export interface LiveState {
   getLoggedDeparture(key: string): Departure | undefined;
 }
 
-function findReportedEta(sailing: Sailing, departedAt: number, vessels: Vessel[]): number | undefined {
-  const vessel = vessels.find(
-    ({ id, departingTerminalId, scheduledDepart }) =>
-      id === sailing.vesselId &&
-      departingTerminalId === sailing.departTerminalId &&
-      scheduledDepart === sailing.scheduledDepart,
-  );
-  if (!vessel?.eta) return undefined;
+function getReportedEta(vessel: Vessel | undefined, sailing: Sailing, departedAt: number): number | undefined {
+  const isOnSailing =
+    vessel?.departingTerminalId === sailing.departTerminalId && vessel.scheduledDepart === sailing.scheduledDepart;
+  if (!isOnSailing || !vessel.eta) return undefined;
   const eta = toEpochMinute(vessel.eta);
   return eta > departedAt && eta - departedAt <= MAX_CROSSING_MIN ? eta : undefined;
 }
 
 /** The rows of one departure to two destinations give equal legs. */
-export function convertSailing(sailing: Sailing, { vessels, now, getLoggedDeparture }: LiveState): Leg {
+export function convertSailing(sailing: Sailing, { vessels, getLoggedDeparture }: LiveState): Leg {
   const leg: Leg = {
     // A sailing with no assigned vessel must not inherit another sailing's delay.
     vessel: normalizeVesselName(sailing.vesselName ?? sailing.id),
@@ -35,9 +31,12 @@ export function convertSailing(sailing: Sailing, { vessels, now, getLoggedDepart
     departedAt: null,
     eta: null,
   };
-  if (!sailing.leftDock) return sailingStatus(sailing, now) === 'upcoming' ? leg : { ...leg, isUnobserved: true };
+  const vessel = vessels.find(({ id }) => id === sailing.vesselId);
+  if (!sailing.leftDock) {
+    return { ...leg, observedAt: sailing.tracked && vessel ? toEpochMinute(vessel.updatedAt) : -Infinity };
+  }
 
   const departedAt = toEpochMinute(sailing.leftDock);
-  const eta = findReportedEta(sailing, departedAt, vessels) ?? getLoggedDeparture(getLegKey(leg))?.eta ?? null;
+  const eta = getReportedEta(vessel, sailing, departedAt) ?? getLoggedDeparture(getLegKey(leg))?.eta ?? null;
   return { ...leg, departedAt, eta };
 }

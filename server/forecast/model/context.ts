@@ -36,7 +36,7 @@ export function reconstructContext(target: Departure, routeDepartures: Departure
 
 /** The lower bound on the delay of a leg that has no departure time at `now`. */
 export function getOverdueMin(leg: Leg, now: number): number {
-  return leg.isUnobserved ? -Infinity : now - leg.scheduledAt;
+  return Math.min(now, leg.observedAt ?? now) - leg.scheduledAt;
 }
 
 export interface DelayEstimator {

@@ -15,8 +15,8 @@ export interface Leg {
   departedAt: number | null;
   /** At the next terminal; null when unknown. */
   eta: number | null;
-  /** True when the leg may have departed although `departedAt` is null. */
-  isUnobserved?: boolean;
+  /** When the leg was last known not to have departed; -Infinity if never. Defaults to the time of the forecast. */
+  observedAt?: number;
 }
 
 export interface Departure extends Leg {
