@@ -13,7 +13,7 @@ import {
 
 import { listRouteEffects } from './bulletins';
 import { listActiveDates, listTrackedSailings } from './departures';
-import { buildSamples, buildSpaceFields, explainUnlisted, findPublishingTerminals } from './spaces';
+import { buildSamples, buildSpaceFields, explainUnlisted } from './spaces';
 import type { BoardState } from './state';
 import { pacificIso, serviceDate } from '../pacific';
 
@@ -35,7 +35,6 @@ function buildDelay(
 export function buildSailingRows(state: BoardState, routeId: RouteId, date: string, now: Date): Sailing[] {
   const effects = listRouteEffects(state, routeId);
   const activeSailings = listActiveDates(now).flatMap((activeDate) => listTrackedSailings(state, routeId, activeDate));
-  const publishingTerminals = findPublishingTerminals(state);
   const isFutureDay = date > serviceDate(now);
 
   return listTrackedSailings(state, routeId, date).map((sailing) => {
@@ -59,7 +58,7 @@ export function buildSailingRows(state: BoardState, routeId: RouteId, date: stri
       vesselName: vessel?.name ?? sailing.vesselName,
       takesCars: sailing.takesCars,
       note: sailing.note,
-      ...buildSpaceFields(series, explainUnlisted(departTerminalId, publishingTerminals, isFutureDay)),
+      ...buildSpaceFields(series, explainUnlisted(departTerminalId, state.publishingTerminals, isFutureDay)),
       samples: isPending ? buildSamples(id, series) : [],
       vehicleCutoffMin: Math.max(terminalById(departTerminalId).vehicleCutoffMin, postedWaitMin),
       cancelled,

@@ -9,34 +9,27 @@ import {
   type SpaceSeries,
 } from '@dockward/core';
 
-import type { BoardState } from './state';
+import { type BoardState, findPublishingTerminals } from './state';
 import type { SpaceReport } from '../operator/feeds';
 import { pacificIso, serviceDate } from '../pacific';
 
 type SpaceFields = Pick<Sailing, 'driveUpSpacesTotal' | 'driveUpSpacesLeft' | 'spacesUpdatedAt' | 'spaceGap'>;
 
 /** Adds one poll's counts. A sailing that `reports` omits keeps its last count. */
-export function recordSpaces({ spaces }: BoardState, reports: SpaceReport[], now: Date): void {
+export function recordSpaces(state: BoardState, reports: SpaceReport[], now: Date): void {
+  const { spaces } = state;
   const seenDirections = new Set<string>();
   for (const report of reports.toSorted((a, b) => a.scheduledDepart.getTime() - b.scheduledDepart.getTime())) {
     const { departTerminalId, scheduledDepart } = report;
     for (const arriveTerminalId of report.arriveTerminalIds) {
       const id = makeSailingId(serviceDate(scheduledDepart), departTerminalId, arriveTerminalId, scheduledDepart);
       const directionId = `${departTerminalId}-${arriveTerminalId}`;
-      const reading = { ...report, isNextSailing: !seenDirections.has(directionId) };
+      const reading = { isNextSailing: !seenDirections.has(directionId), ...report };
       spaces.set(id, recordSpaceReading(spaces.get(id), reading, now));
       if (!report.cancelled) seenDirections.add(directionId);
     }
   }
-}
-
-/** The terminals that the feed has listed since the previous service day. One reply omits those closed for the night. */
-export function findPublishingTerminals({ timetables, spaces }: BoardState): Set<number> {
-  const terminalIds = new Set<number>();
-  for (const { entries } of timetables.values()) {
-    for (const { id, departTerminalId } of entries) if (spaces.has(id)) terminalIds.add(departTerminalId);
-  }
-  return terminalIds;
+  state.publishingTerminals = findPublishingTerminals(spaces);
 }
 
 /** Why a sailing that the space feed has never listed has no count. */

@@ -1,5 +1,6 @@
 import {
   type DepartureState,
+  parseSailingId,
   PLANNING_DAYS,
   pruneSpaceSeries,
   RouteId,
@@ -42,6 +43,8 @@ export interface BoardState {
   /** Not persisted, like `fleet`: no position is live after a restart. */
   trackedAt: Map<string, Date>;
   fleet: VesselReport[];
+  /** Derived from `spaces`. */
+  publishingTerminals: Set<number>;
 }
 
 const StoredDate = z.iso.datetime().transform((text) => new Date(text));
@@ -109,14 +112,21 @@ const StoredBulletin = z.object({
 
 export const getDayKey = (routeId: RouteId, date: string): string => `${date}_${routeId}`;
 
+/** The terminals that the feed has listed since the previous service day. One reply omits those closed for the night. */
+export function findPublishingTerminals(spaces: BoardState['spaces']): Set<number> {
+  return new Set([...spaces.keys()].flatMap((id) => parseSailingId(id)?.direction.from.id ?? []));
+}
+
 export async function loadState(db: Database): Promise<BoardState> {
+  const spaces = await loadPersistentMap<SpaceSeries>(db, 'sailing_spaces', StoredSpaceSeries);
   return {
     timetables: await loadPersistentMap<Timetable>(db, 'sailing_timetables', StoredTimetable),
     departures: await loadPersistentMap<DepartureState>(db, 'sailing_departures', StoredDeparture),
-    spaces: await loadPersistentMap<SpaceSeries>(db, 'sailing_spaces', StoredSpaceSeries),
+    spaces,
     bulletins: await loadPersistentMap<BulletinRecord>(db, 'sailing_bulletins', StoredBulletin),
     trackedAt: new Map(),
     fleet: [],
+    publishingTerminals: findPublishingTerminals(spaces),
   };
 }
 

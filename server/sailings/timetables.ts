@@ -33,7 +33,7 @@ function mergeEntries(previous: TimetableEntry[], rows: TimetableRow[], date: st
   }
   for (const row of rows) {
     const id = makeSailingId(date, row.departTerminalId, row.arriveTerminalId, row.scheduledDepart);
-    entries.set(id, { ...row, id, missingCount: 0 });
+    entries.set(id, { id, missingCount: 0, ...row });
   }
   return [...entries.values()].sort(
     (a, b) => a.scheduledDepart.getTime() - b.scheduledDepart.getTime() || a.crossingMin - b.crossingMin,

@@ -119,6 +119,20 @@ describe('a sailing has not departed', () => {
     expect(listDeparted([first, following])).toEqual([following]);
   });
 
+  test.each([
+    ['reports its destination', {}],
+    ['reports no destination', { arrivingTerminalId: null }],
+  ])('when another vessel leaves the same terminal at the same time and %s', (_description, fields) => {
+    const rows = [
+      buildTrackedSailing(VASHON, SOUTHWORTH, 0),
+      buildTrackedSailing(VASHON, FAUNTLEROY, 0, SECOND_VESSEL),
+    ];
+    tracker = createFleetTracker(rows);
+    tracker.poll(3, buildReport(rows[1], { leftDock: 2, ...fields }));
+
+    expect(listDeparted(rows)).toEqual([rows[1]]);
+  });
+
   test('when a relief vessel takes the next sailing while its own is still loading', () => {
     tracker.poll(53, buildReport(second, { ...KALEETAN, leftDock: 51 }), buildReport(first));
 

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 
 import { startScriptedServer } from './scriptedServer';
 import { inMinutes, NOW } from '../../../dev/fixtures/rows';
+import { disconnectDatabase, reconnectDatabase } from '../../../dev/server/databaseOutage';
 import { resetSailings } from '../../../dev/server/resetSailings';
 import { SAILING_TABLES } from '../../../server/sailings/persistentMap';
-import { disconnectDatabase, reconnectDatabase } from '../../support/databaseOutage';
 import { BAINBRIDGE } from '../../support/tracking';
 
 const FILLING = { at: inMinutes(60), spaces: (now) => 100 - minutesBetween(NOW, now) };

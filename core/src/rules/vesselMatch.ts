@@ -9,11 +9,23 @@ export interface VesselMatch {
   later: TrackedSailing[];
 }
 
-function reportsSailing(vessel: VesselObservation, sailing: TrackedSailing): boolean {
-  return (
-    vessel.departingTerminalId === sailing.departTerminalId &&
-    vessel.scheduledDepart?.getTime() === sailing.scheduledDepart.getTime()
+function isSameRotation(a: TrackedSailing, b: TrackedSailing): boolean {
+  return a.vesselId === b.vesselId && a.vesselPosition === b.vesselPosition;
+}
+
+/** The rows of the departure that `vessel` reports. */
+function findReportedSailings(vessel: VesselObservation, sailings: readonly TrackedSailing[]): TrackedSailing[] {
+  const simultaneous = sailings.filter(
+    ({ departTerminalId, scheduledDepart }) =>
+      departTerminalId === vessel.departingTerminalId &&
+      scheduledDepart.getTime() === vessel.scheduledDepart?.getTime(),
   );
+  // Two vessels can leave one terminal at the same time for different destinations, as at Vashon.
+  const closest =
+    simultaneous.find(({ arriveTerminalId }) => arriveTerminalId === vessel.arrivingTerminalId) ??
+    simultaneous.find(({ state, vesselId }) => (state.vessel?.id ?? vesselId) === vessel.id) ??
+    simultaneous[0];
+  return closest ? simultaneous.filter((sailing) => isSameRotation(sailing, closest)) : [];
 }
 
 /**
@@ -26,18 +38,19 @@ export function matchVessel(
   sailings: readonly TrackedSailing[],
   now: Date,
 ): VesselMatch | undefined {
-  const candidates = sailings.filter(({ state }) => !state.leftDock || state.vessel?.id === vessel.id);
-  const current = candidates.filter((sailing) => reportsSailing(vessel, sailing));
+  const hasLeftWithOtherVessel = ({ state }: TrackedSailing) =>
+    state.leftDock !== null && state.vessel?.id !== vessel.id;
+  const current = findReportedSailings(vessel, sailings);
   const [reported] = current;
-  if (!vessel.inService || !reported) return undefined;
+  if (!vessel.inService || !reported || hasLeftWithOtherVessel(reported)) return undefined;
+  if (reported.vesselId === null && reported.vesselPosition === null) return { earlier: [], current, later: [] };
 
-  const otherVessels = fleet.filter((other) => other.id !== vessel.id && isVesselLive(other, now));
-  const rotation = candidates.filter(
+  const reportedByOthers = fleet
+    .filter((other) => other.id !== vessel.id && isVesselLive(other, now))
+    .flatMap((other) => findReportedSailings(other, sailings));
+  const rotation = sailings.filter(
     (sailing) =>
-      sailing.vesselId === reported.vesselId &&
-      sailing.vesselPosition === reported.vesselPosition &&
-      (sailing.vesselId !== null || sailing.vesselPosition !== null) &&
-      !otherVessels.some((other) => reportsSailing(other, sailing)),
+      isSameRotation(sailing, reported) && !hasLeftWithOtherVessel(sailing) && !reportedByOthers.includes(sailing),
   );
   const earlier = rotation.filter(({ scheduledDepart }) => scheduledDepart < reported.scheduledDepart);
   const later = rotation.filter(({ scheduledDepart }) => scheduledDepart > reported.scheduledDepart);
