@@ -14,9 +14,12 @@ test('coarsen rounds to 3 decimals', () => {
   expect(coarsen({ lat: 47.73649, lon: -122.64651 })).toEqual({ lat: 47.736, lon: -122.647 });
 });
 
-test.each([[{}, true], [{ lat: 45 }, false], [{ lat: 50 }, false], [{ lon: -125 }, false], [{ lon: -116 }, false]])(
-  'Poulsbo with %o: inRegion is %s',
-  (override, expected) => {
-    expect(inRegion({ ...POULSBO, ...override })).toBe(expected);
-  },
-);
+test.each([
+  [{}, true],
+  [{ lat: 45 }, false],
+  [{ lat: 50 }, false],
+  [{ lon: -125 }, false],
+  [{ lon: -116 }, false],
+])('Poulsbo with %o: inRegion is %s', (override, expected) => {
+  expect(inRegion({ ...POULSBO, ...override })).toBe(expected);
+});

@@ -1,4 +1,12 @@
-import { DIRECTIONS, DriveTimeQuery, makeSailingId, oppositeOf, parseSailingId, routeById, terminalById } from '@dockward/core';
+import {
+  DIRECTIONS,
+  DriveTimeQuery,
+  makeSailingId,
+  oppositeOf,
+  parseSailingId,
+  routeById,
+  terminalById,
+} from '@dockward/core';
 import fc from 'fast-check';
 
 test('there are 14 distinct directions', () => {
@@ -18,16 +26,21 @@ test('an unknown terminal id throws', () => {
 });
 
 test('parseSailingId inverts makeSailingId', () => {
-  fc.assert(fc.property(fc.constantFrom(...DIRECTIONS), fc.integer({ min: 28e6, max: 34e6 }), (direction, epochMinute) => {
-    const scheduledDepart = new Date(epochMinute * 60_000);
-    const id = makeSailingId('2027-01-12', direction.from.id, direction.to.id, scheduledDepart);
-    expect(parseSailingId(id)).toEqual({ date: '2027-01-12', direction, scheduledDepart });
-  }));
+  fc.assert(
+    fc.property(fc.constantFrom(...DIRECTIONS), fc.integer({ min: 28e6, max: 34e6 }), (direction, epochMinute) => {
+      const scheduledDepart = new Date(epochMinute * 60_000);
+      const id = makeSailingId('2027-01-12', direction.from.id, direction.to.id, scheduledDepart);
+      expect(parseSailingId(id)).toEqual({ date: '2027-01-12', direction, scheduledDepart });
+    }),
+  );
 });
 
-test.each(['', '2027-13-12_3_7_1', '2027-01-12_3_4_1', 'x2027-01-12_3_7_1', '2027-01-12_3_7_1x'])('parseSailingId rejects "%s"', (id) => {
-  expect(parseSailingId(id)).toBeUndefined();
-});
+test.each(['', '2027-13-12_3_7_1', '2027-01-12_3_4_1', 'x2027-01-12_3_7_1', '2027-01-12_3_7_1x'])(
+  'parseSailingId rejects "%s"',
+  (id) => {
+    expect(parseSailingId(id)).toBeUndefined();
+  },
+);
 
 describe('query parameters', () => {
   const query = { lat: ' 47.7 ', lon: '-122.6', terminal: '3' };

@@ -7,7 +7,10 @@ import { createTime, planDrive, planTransit } from '../../support/plans';
 describe('getVisibleForecast', () => {
   const forecast = { minutes: 15, lowMin: 9, highMin: 22 };
 
-  test.each([[10, forecast], [11, null]])('with a known delay of %i minutes returns %o', (delayMin, expected) => {
+  test.each([
+    [10, forecast],
+    [11, null],
+  ])('with a known delay of %i minutes returns %o', (delayMin, expected) => {
     expect(getVisibleForecast(delayed(aSailing({ forecast }), delayMin), NOW)).toBe(expected);
   });
 
@@ -30,7 +33,9 @@ test.each([
 });
 
 test('filterUpcoming drops cancelled and departed sailings', () => {
-  expect(filterUpcoming([aSailing({ cancelled: true }), aSailing(), aSailing({ departed: true })], NOW)).toEqual([aSailing()]);
+  expect(filterUpcoming([aSailing({ cancelled: true }), aSailing(), aSailing({ departed: true })], NOW)).toEqual([
+    aSailing(),
+  ]);
 });
 
 describe('getOddsCurve', () => {
@@ -40,18 +45,28 @@ describe('getOddsCurve', () => {
   });
 
   test('starts 30 minutes before a leave-by that is over 3 hours ahead', () => {
-    expect(getOddsCurve(planDrive(aSailing({ scheduledDepart: inMinutes(350) })), [], NOW).start).toEqual(createTime(270));
+    expect(getOddsCurve(planDrive(aSailing({ scheduledDepart: inMinutes(350) })), [], NOW).start).toEqual(
+      createTime(270),
+    );
   });
 
   test('never rises for a drive', () => {
-    fc.assert(fc.property(fc.nat(190), fc.nat(4), (spaces, rate) => {
-      const { percents } = getOddsCurve(planDrive(counted(aSailing(), spaces, rate)), [], NOW);
-      expect(percents).toEqual(percents.toSorted((a, b) => b - a));
-    }));
+    fc.assert(
+      fc.property(fc.nat(190), fc.nat(4), (spaces, rate) => {
+        const { percents } = getOddsCurve(planDrive(counted(aSailing(), spaces, rate)), [], NOW);
+        expect(percents).toEqual(percents.toSorted((a, b) => b - a));
+      }),
+    );
   });
 });
 
-test.each([[0, 98], [3, 98], [4, 83], [15, 83], [16, 0]])('leaving by transit in %i minutes gives %i percent', (minutes, expectedPercent) => {
+test.each([
+  [0, 98],
+  [3, 98],
+  [4, 83],
+  [15, 83],
+  [16, 0],
+])('leaving by transit in %i minutes gives %i percent', (minutes, expectedPercent) => {
   const options = [aBus(15, 42), aBus(3, 30)];
   expect(getPercentLeavingAt(planTransit(aSailing(), options), options, createTime(minutes))).toBe(expectedPercent);
 });

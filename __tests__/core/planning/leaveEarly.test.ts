@@ -12,11 +12,13 @@ function createLaterSailing(fields) {
 
 describe('the deck is filling', () => {
   test('gives the last minute with likely odds', () => {
-    fc.assert(fc.property(fc.integer({ min: 45, max: 160 }), (spaces) => {
-      const plan = planDrive(counted(createLaterSailing(), spaces, 1));
-      const bands = [0, 1].map((offsetMin) => oddsLeavingAt(plan, addMinutes(plan.leaveEarly.at, offsetMin)).band);
-      expect(bands).toEqual(['likely', 'tight']);
-    }));
+    fc.assert(
+      fc.property(fc.integer({ min: 45, max: 160 }), (spaces) => {
+        const plan = planDrive(counted(createLaterSailing(), spaces, 1));
+        const bands = [0, 1].map((offsetMin) => oddsLeavingAt(plan, addMinutes(plan.leaveEarly.at, offsetMin)).band);
+        expect(bands).toEqual(['likely', 'tight']);
+      }),
+    );
   });
 
   test('gives now when leaving now is only tight', () => {
@@ -36,20 +38,34 @@ describe('the sailing usually fills', () => {
   const fillHistory = { days: 4, filledDays: 3, minutesBefore: 35 };
 
   test('puts the rider at the booth before the usual fill time', () => {
-    expect(planDrive(createLaterSailing({ fillHistory })).leaveEarly).toEqual({ at: createTime(115), reason: 'usuallyFills' });
+    expect(planDrive(createLaterSailing({ fillHistory })).leaveEarly).toEqual({
+      at: createTime(115),
+      reason: 'usuallyFills',
+    });
   });
 
   test('does not apply when it filled on only half of the days', () => {
     expect(planDrive(createLaterSailing({ fillHistory: { ...fillHistory, filledDays: 2 } })).leaveEarly).toBeNull();
   });
 
-  test.each([[9, 'usuallyFills'], [10, undefined]])('after %i minutes of moving counts the reason is %s', (movingMin, expectedReason) => {
-    const sailing = { ...counted(createLaterSailing({ fillHistory }), 180), samples: createSamples([-movingMin, 181], [0, 180]) };
+  test.each([
+    [9, 'usuallyFills'],
+    [10, undefined],
+  ])('after %i minutes of moving counts the reason is %s', (movingMin, expectedReason) => {
+    const sailing = {
+      ...counted(createLaterSailing({ fillHistory }), 180),
+      samples: createSamples([-movingMin, 181], [0, 180]),
+    };
     expect(planDrive(sailing).leaveEarly?.reason).toBe(expectedReason);
   });
 
-  test.each([[24, undefined], [25, 'usuallyFills']])('filling %i minutes before departure gives the reason %s', (minutesBefore, expectedReason) => {
-    expect(planDrive(createLaterSailing({ fillHistory: { ...fillHistory, minutesBefore } })).leaveEarly?.reason).toBe(expectedReason);
+  test.each([
+    [24, undefined],
+    [25, 'usuallyFills'],
+  ])('filling %i minutes before departure gives the reason %s', (minutesBefore, expectedReason) => {
+    expect(planDrive(createLaterSailing({ fillHistory: { ...fillHistory, minutesBefore } })).leaveEarly?.reason).toBe(
+      expectedReason,
+    );
   });
 
   test('does not apply to walk-ons', () => {
@@ -75,7 +91,9 @@ describe("the operator's peak advice", () => {
     [21, 16, '2027-01-12T07:00', 20],
     [3, 7, '2027-01-12T07:00', undefined],
   ])('from terminal %i to %i at %s is %s minutes', (departTerminalId, arriveTerminalId, time, expectedMin) => {
-    expect(advisedEarlyMin(aSailing({ departTerminalId, arriveTerminalId, scheduledDepart: `${time}:00-08:00` }))).toBe(expectedMin);
+    expect(advisedEarlyMin(aSailing({ departTerminalId, arriveTerminalId, scheduledDepart: `${time}:00-08:00` }))).toBe(
+      expectedMin,
+    );
   });
 
   test('replaces the cutoff', () => {
@@ -90,7 +108,10 @@ describe("the operator's peak advice", () => {
     expect(planTransit(createLaterSailing(fauntleroy), [aBus(90, 120), aBus(130, 160)]).leaveEarly).toBeNull();
   });
 
-  test.each([[40, 'peakAdvice'], [50, 'usuallyFills']])('against a usual fill %i minutes before departure, %s is earlier', (minutesBefore, expectedReason) => {
+  test.each([
+    [40, 'peakAdvice'],
+    [50, 'usuallyFills'],
+  ])('against a usual fill %i minutes before departure, %s is earlier', (minutesBefore, expectedReason) => {
     const sailing = createLaterSailing({ ...fauntleroy, fillHistory: { days: 4, filledDays: 4, minutesBefore } });
     expect(planDrive(sailing).leaveEarly.reason).toBe(expectedReason);
   });

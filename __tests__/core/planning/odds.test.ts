@@ -12,7 +12,10 @@ const scenarioArbitrary = fc.record({
 });
 
 function planScenario({ departMin, spaces, rate, driveMin }, now = NOW) {
-  return planDrive(counted(aSailing({ scheduledDepart: inMinutes(departMin) }), spaces, rate), { drive: aDrive(driveMin), now });
+  return planDrive(counted(aSailing({ scheduledDepart: inMinutes(departMin) }), spaces, rate), {
+    drive: aDrive(driveMin),
+    now,
+  });
 }
 
 describe('a sailing in 60 minutes with 40 spaces and a 20-minute drive', () => {
@@ -41,40 +44,57 @@ test('a negative count enters the formula as 0', () => {
   expect(planDrive(counted(aSailing(), -8)).percent).toBe(planDrive(counted(aSailing(), 0)).percent);
 });
 
-test.each([[100, 'likely'], [75, 'likely'], [74, 'tight'], [40, 'tight'], [39, 'unlikely'], [0, 'unlikely']])(
-  '%i percent is in the %s band',
-  (percent, expectedBand) => {
-    expect(bandOf(percent)).toBe(expectedBand);
-  },
-);
+test.each([
+  [100, 'likely'],
+  [75, 'likely'],
+  [74, 'tight'],
+  [40, 'tight'],
+  [39, 'unlikely'],
+  [0, 'unlikely'],
+])('%i percent is in the %s band', (percent, expectedBand) => {
+  expect(bandOf(percent)).toBe(expectedBand);
+});
 
-test.each([[20, 40], [55, 55]])('with a %i-minute drive the booth arrival is in %i minutes', (driveMin, expectedMin) => {
+test.each([
+  [20, 40],
+  [55, 55],
+])('with a %i-minute drive the booth arrival is in %i minutes', (driveMin, expectedMin) => {
   expect(getMinutesFromNow(boothArrival(planDrive(aSailing(), { drive: aDrive(driveMin) }), NOW))).toBe(expectedMin);
 });
 
 test('odds are whole percentages from 0 to 100', () => {
-  fc.assert(fc.property(scenarioArbitrary, (scenario) => {
-    const { percent } = planScenario(scenario);
-    expect(Number.isInteger(percent) && percent >= 0 && percent <= 100).toBe(true);
-  }));
+  fc.assert(
+    fc.property(scenarioArbitrary, (scenario) => {
+      const { percent } = planScenario(scenario);
+      expect(Number.isInteger(percent) && percent >= 0 && percent <= 100).toBe(true);
+    }),
+  );
 });
 
 test('odds never rise as the same data ages', () => {
-  fc.assert(fc.property(scenarioArbitrary, fc.integer({ min: 1, max: 89 }), (scenario, elapsedMin) => {
-    expect(planScenario(scenario, createTime(elapsedMin)).percent).toBeLessThanOrEqual(planScenario(scenario).percent);
-  }));
+  fc.assert(
+    fc.property(scenarioArbitrary, fc.integer({ min: 1, max: 89 }), (scenario, elapsedMin) => {
+      expect(planScenario(scenario, createTime(elapsedMin)).percent).toBeLessThanOrEqual(
+        planScenario(scenario).percent,
+      );
+    }),
+  );
 });
 
 test('more spaces never lower the odds', () => {
-  fc.assert(fc.property(scenarioArbitrary, fc.nat(50), (scenario, extraSpaces) => {
-    const { percent } = planScenario({ ...scenario, spaces: scenario.spaces + extraSpaces });
-    expect(percent).toBeGreaterThanOrEqual(planScenario(scenario).percent);
-  }));
+  fc.assert(
+    fc.property(scenarioArbitrary, fc.nat(50), (scenario, extraSpaces) => {
+      const { percent } = planScenario({ ...scenario, spaces: scenario.spaces + extraSpaces });
+      expect(percent).toBeGreaterThanOrEqual(planScenario(scenario).percent);
+    }),
+  );
 });
 
 test('a longer drive never raises the odds', () => {
-  fc.assert(fc.property(scenarioArbitrary, fc.nat(50), (scenario, extraMin) => {
-    const { percent } = planScenario({ ...scenario, driveMin: scenario.driveMin + extraMin });
-    expect(percent).toBeLessThanOrEqual(planScenario(scenario).percent);
-  }));
+  fc.assert(
+    fc.property(scenarioArbitrary, fc.nat(50), (scenario, extraMin) => {
+      const { percent } = planScenario({ ...scenario, driveMin: scenario.driveMin + extraMin });
+      expect(percent).toBeLessThanOrEqual(planScenario(scenario).percent);
+    }),
+  );
 });

@@ -14,9 +14,11 @@ describe('leave-by for a drive', () => {
   });
 
   test('moves later by the delay', () => {
-    fc.assert(fc.property(fc.integer({ min: 5, max: 90 }), (delayMin) => {
-      expect(getMinutesFromNow(planDrive(delayed(aSailing(), delayMin)).leaveBy)).toBe(10 + delayMin);
-    }));
+    fc.assert(
+      fc.property(fc.integer({ min: 5, max: 90 }), (delayMin) => {
+        expect(getMinutesFromNow(planDrive(delayed(aSailing(), delayMin)).leaveBy)).toBe(10 + delayMin);
+      }),
+    );
   });
 
   test('rounds the drive time up', () => {
@@ -48,27 +50,37 @@ describe('leave-by for a drive', () => {
 });
 
 test('a forecast changes nothing in the plan', () => {
-  fc.assert(fc.property(fc.nat(90), (minutes) => {
-    const forecast = { minutes, lowMin: minutes, highMin: minutes };
-    expect(planDrive(counted(aSailing({ forecast }), 40, 1))).toEqual(planDrive(counted(aSailing(), 40, 1)));
-  }));
+  fc.assert(
+    fc.property(fc.nat(90), (minutes) => {
+      const forecast = { minutes, lowMin: minutes, highMin: minutes };
+      expect(planDrive(counted(aSailing({ forecast }), 40, 1))).toEqual(planDrive(counted(aSailing(), 40, 1)));
+    }),
+  );
 });
 
-test.each([[inMinutes(10), 'live'], [inMinutes(9), 'typical'], [null, 'typical']])('liveUntil %s labels the traffic as %s', (liveUntil, expectedTraffic) => {
+test.each([
+  [inMinutes(10), 'live'],
+  [inMinutes(9), 'typical'],
+  [null, 'typical'],
+])('liveUntil %s labels the traffic as %s', (liveUntil, expectedTraffic) => {
   expect(planDrive(aSailing(), { drive: aDrive(20, { liveUntil }) }).traffic).toBe(expectedTraffic);
 });
 
-test.each([[{ cancelled: true }, 'cancelled'], [{ departed: true }, 'departed'], [{ takesCars: false }, 'noCars']])(
-  'a sailing with %o has no drive odds',
-  (fields, expectedState) => {
-    expect(planDrive(aSailing(fields))).toEqual({ state: expectedState });
-  },
-);
+test.each([
+  [{ cancelled: true }, 'cancelled'],
+  [{ departed: true }, 'departed'],
+  [{ takesCars: false }, 'noCars'],
+])('a sailing with %o has no drive odds', (fields, expectedState) => {
+  expect(planDrive(aSailing(fields))).toEqual({ state: expectedState });
+});
 
 test.each([
   [{ kind: 'needsStart' }, { state: 'needsStart' }],
   [{ kind: 'unknown' }, { state: 'travelUnknown' }],
-  [{ kind: 'noRoute', code: 'no_road_route' }, { state: 'noRoute', code: 'no_road_route' }],
+  [
+    { kind: 'noRoute', code: 'no_road_route' },
+    { state: 'noRoute', code: 'no_road_route' },
+  ],
 ])('travel %o gives %o', (travel, expectedPlan) => {
   expect(planWithTravel(travel)).toEqual(expectedPlan);
 });
@@ -77,7 +89,10 @@ describe('a cached prediction', () => {
   const travel = { kind: 'cached', travelMin: 25, leaveBy: inMinutes(5) };
 
   test('follows a new delay when driving', () => {
-    expect(planWithTravel(travel, 'drive', delayed(aSailing(), 7))).toMatchObject({ leaveBy: createTime(12), traffic: null });
+    expect(planWithTravel(travel, 'drive', delayed(aSailing(), 7))).toMatchObject({
+      leaveBy: createTime(12),
+      traffic: null,
+    });
   });
 
   test('keeps its leave-by on transit', () => {
@@ -89,7 +104,12 @@ describe('a walk-on', () => {
   const options = [aBus(15, 42)];
 
   test('uses no space term and no buffer', () => {
-    expect(planTransit(counted(aSailing(), 0, 3), options)).toMatchObject({ percent: 99, deck: null, timeOnly: false, bufferMin: 0 });
+    expect(planTransit(counted(aSailing(), 0, 3), options)).toMatchObject({
+      percent: 99,
+      deck: null,
+      timeOnly: false,
+      bufferMin: 0,
+    });
   });
 
   test('leaves when the connection starts', () => {
@@ -127,11 +147,21 @@ test('arrival counts from leftDock once it is known', () => {
   expect(landfall(aSailing({ leftDock: inMinutes(63) }))).toEqual(createTime(63 + 35));
 });
 
-test.each([[190, true], [210, false]])('%i m north of the Bainbridge entrance: near the terminal is %s', (metres, expected) => {
+test.each([
+  [190, true],
+  [210, false],
+])('%i m north of the Bainbridge entrance: near the terminal is %s', (metres, expected) => {
   const terminal = terminalById(3);
-  expect(isNearTerminal({ ...terminal.entrance, lat: terminal.entrance.lat + metres / 111_195 }, terminal)).toBe(expected);
+  expect(isNearTerminal({ ...terminal.entrance, lat: terminal.entrance.lat + metres / 111_195 }, terminal)).toBe(
+    expected,
+  );
 });
 
-test.each([['outside_region', true], ['no_road_nearby', true], ['no_road_route', true], ['unavailable', false]])('isNoRouteCode(%s) is %s', (code, expected) => {
+test.each([
+  ['outside_region', true],
+  ['no_road_nearby', true],
+  ['no_road_route', true],
+  ['unavailable', false],
+])('isNoRouteCode(%s) is %s', (code, expected) => {
   expect(isNoRouteCode(code)).toBe(expected);
 });

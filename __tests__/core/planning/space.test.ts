@@ -5,7 +5,16 @@ import { aSailing, counted, inMinutes, NOW } from '../../../dev/fixtures/rows';
 import { createSamples } from '../../support/plans';
 
 describe('fillRate', () => {
-  test.each([[[]], [[[0, 40]]], [[[-1.9, 44], [0, 40]]]])('is null for samples %j', (points) => {
+  test.each([
+    [[]],
+    [[[0, 40]]],
+    [
+      [
+        [-1.9, 44],
+        [0, 40],
+      ],
+    ],
+  ])('is null for samples %j', (points) => {
     expect(fillRate(createSamples(...points))).toBeNull();
   });
 
@@ -23,18 +32,30 @@ describe('fillRate', () => {
 
   test('recovers the rate of any linear series, floored at 0', () => {
     const agesArbitrary = fc.uniqueArray(fc.nat(60), { minLength: 3 });
-    fc.assert(fc.property(agesArbitrary, fc.integer({ min: -3, max: 5 }), (ages, rate) => {
-      const points = ages.sort((a, b) => b - a).map((age) => [-age, 200 + age * rate]);
-      expect(fillRate(createSamples(...points))).toBeCloseTo(Math.max(0, rate));
-    }));
+    fc.assert(
+      fc.property(agesArbitrary, fc.integer({ min: -3, max: 5 }), (ages, rate) => {
+        const points = ages.sort((a, b) => b - a).map((age) => [-age, 200 + age * rate]);
+        expect(fillRate(createSamples(...points))).toBeCloseTo(Math.max(0, rate));
+      }),
+    );
   });
 });
 
-test.each([[0, 'steady'], [0.04, 'steady'], [0.05, 'filling'], [1.9, 'filling'], [2, 'fillingFast']])('a rate of %d a minute is %s', (rate, expectedTrend) => {
+test.each([
+  [0, 'steady'],
+  [0.04, 'steady'],
+  [0.05, 'filling'],
+  [1.9, 'filling'],
+  [2, 'fillingFast'],
+])('a rate of %d a minute is %s', (rate, expectedTrend) => {
   expect(fillTrend(rate)).toBe(expectedTrend);
 });
 
-test.each([[25, 15], [50, -10], [-10, 40]])('40 spaces falling 1 a minute, projected %i minutes on, are %i', (minutes, expectedSpaces) => {
+test.each([
+  [25, 15],
+  [50, -10],
+  [-10, 40],
+])('40 spaces falling 1 a minute, projected %i minutes on, are %i', (minutes, expectedSpaces) => {
   expect(spacesAt(deckOf(counted(aSailing(), 40, 1)), inMinutes(minutes))).toBe(expectedSpaces);
 });
 
@@ -44,12 +65,29 @@ test.each(['driveUpSpacesLeft', 'spacesUpdatedAt'])('a sailing with a null %s ha
 
 test.each([
   [[], 0],
-  [[[-20, 90], [0, 90]], 0],
-  [[[-20, 90], [-8, 90], [-4, 85], [0, 80]], 8],
+  [
+    [
+      [-20, 90],
+      [0, 90],
+    ],
+    0,
+  ],
+  [
+    [
+      [-20, 90],
+      [-8, 90],
+      [-4, 85],
+      [0, 80],
+    ],
+    8,
+  ],
 ])('samples %j have been moving for %i minutes', (points, expectedMin) => {
   expect(movingMinutes(createSamples(...points))).toBe(expectedMin);
 });
 
-test.each([[5, false], [5.1, true]])('data %d minutes old: stale is %s', (ageMin, expected) => {
+test.each([
+  [5, false],
+  [5.1, true],
+])('data %d minutes old: stale is %s', (ageMin, expected) => {
   expect(isStale(inMinutes(-ageMin), NOW)).toBe(expected);
 });
