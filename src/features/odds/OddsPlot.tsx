@@ -33,7 +33,7 @@ export function OddsPlot({ curve, markers }: { curve: OddsCurve; markers: PlotMa
           key={percent}
           color="muted"
           allowFontScaling={false}
-          style={[styles.axisLabel, { top: scaleY(percent) - INSET }]}
+          style={[styles.axisLabel, { top: scaleY(percent) - INSET, fontSize: 12, lineHeight: 2 * INSET }]}
         >
           {`${percent}%`}
         </Text>
@@ -76,5 +76,5 @@ export function OddsPlot({ curve, markers }: { curve: OddsCurve; markers: PlotMa
 
 const styles = StyleSheet.create({
   plot: { height: HEIGHT },
-  axisLabel: { position: 'absolute', width: AXIS_WIDTH - 2, fontSize: 12, lineHeight: 2 * INSET, textAlign: 'right' },
+  axisLabel: { position: 'absolute', width: AXIS_WIDTH - 2, textAlign: 'right' },
 });

@@ -1,0 +1,80 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { findLayoutDefects } from './findLayoutDefects';
+import { createTranslator } from '../../src/i18n/translate';
+import { expect, getVisibleText, test } from '../support/fixtures';
+
+/** The last viewport is the default one, so each check leaves the page as it found it. */
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 1024, height: 768 },
+  { width: 390, height: 844 },
+];
+
+/** Layout does not depend on the theme, nor contrast on the language, so three runs cover both dimensions. */
+const VARIANTS = [
+  { language: 'en', theme: 'light' },
+  { language: 'es', theme: 'dark' },
+  { language: 'en', theme: 'highContrast' },
+];
+
+/** Emulates the OS text size setting. It scales style sheet rules only: icons and tab labels do not scale on a phone. */
+function scaleText(factor) {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  for (const { style } of rules) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (style?.[property]?.endsWith('px')) style[property] = `${parseFloat(style[property]) * factor}px`;
+    }
+  }
+}
+
+async function checkViewports(page, label) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    const message = `${label} ${viewport.width}`;
+    await expect
+      .configure({ soft: true })
+      .poll(() => page.evaluate(findLayoutDefects), { message, timeout: 5_000 })
+      .toEqual([]);
+    if (process.env.SCREENSHOT_DIR) await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${message}.png` });
+  }
+}
+
+async function checkScreen(page, label) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const summaries = violations.map(
+    ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' ')}`,
+  );
+  expect.soft(summaries, label).toEqual([]);
+
+  await page.evaluate(scaleText, 2);
+  await checkViewports(page, `${label} 2x`);
+  await page.evaluate(scaleText, 0.5);
+  await checkViewports(page, `${label} 1x`);
+}
+
+/** Defines one test for each variant. `visitStates` drives the app and calls `checkState(name, expectedText)` in each state. */
+export function defineLayoutTests(title, visitStates) {
+  for (const settings of VARIANTS) {
+    test(`${title}: layout and accessibility in ${settings.language}, ${settings.theme}`, async ({
+      page,
+      startApp,
+    }) => {
+      test.slow();
+      await visitStates({
+        page,
+        t: createTranslator(settings.language),
+        startApp: (options = {}) => startApp({ ...options, stored: { ...options.stored, settings } }),
+        clickButton: (name) => page.getByRole('button', { name }).first().click(),
+        async checkState(name, expectedText) {
+          await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+          await checkScreen(page, `${name} ${settings.theme}`);
+        },
+      });
+    });
+  }
+}
