@@ -22,10 +22,14 @@ export function DevFrame({ children }: PropsWithChildren) {
   return (
     <SafeAreaProvider>
       <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.banner}>
-        <Text style={styles.text}>{dataLabel}</Text>
+        <Text numberOfLines={1} style={styles.text}>
+          {dataLabel}
+        </Text>
         {!isPoulsboSelected && (
           <Pressable role="button" hitSlop={12} onPress={selectPoulsboAsStart}>
-            <Text style={[styles.text, styles.link]}>Start in Poulsbo</Text>
+            <Text numberOfLines={1} style={[styles.text, styles.link]}>
+              Start in Poulsbo
+            </Text>
           </Pressable>
         )}
       </SafeAreaView>
@@ -39,6 +43,6 @@ export function DevFrame({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   banner: { flexDirection: 'row', justifyContent: 'space-between', backgroundColor: '#3b2f73' },
-  text: { color: '#ffffff', fontSize: 12, fontWeight: '700', lineHeight: 26, paddingHorizontal: 16 },
+  text: { color: '#ffffff', fontSize: 12, fontWeight: '700', paddingVertical: 6, paddingHorizontal: 16 },
   link: { textDecorationLine: 'underline' },
 });

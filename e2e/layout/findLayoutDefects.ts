@@ -98,9 +98,11 @@ export function findLayoutDefects() {
   });
 
   for (const target of [...root.querySelectorAll(TARGET_SELECTOR)].filter(isExposed)) {
-    const { width, height } = target.getBoundingClientRect();
-    if (Math.round(Math.min(width, height)) < MIN_TARGET_PX)
-      defects.push(`small target: "${target.ariaLabel ?? target.textContent}" is ${width} x ${height}`);
+    const box = target.getBoundingClientRect();
+    const name = target.ariaLabel ?? target.textContent;
+    if (isClippedOnAxis(target, box, 'overflowX', 'left', 'right')) defects.push(`clipped: "${name}"`);
+    if (Math.round(Math.min(box.width, box.height)) < MIN_TARGET_PX)
+      defects.push(`small target: "${name}" is ${box.width} x ${box.height}`);
   }
   return [...new Set(defects)];
 }

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoutesTab } from './RoutesTab';
 import { SettingsTab } from './SettingsTab';
+import { TabIcon } from './TabIcon';
 import { ReminderSync } from '../features/reminders/ReminderSync';
 import { useI18n } from '../hooks/useI18n';
 import { useIsWide } from '../hooks/useIsWide';
@@ -12,7 +13,6 @@ import { MapScreen } from '../screens/MapScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import { useTheme } from '../theme/theme';
 import type { IconName } from '../ui/Icon';
-import { TabIcon } from './TabIcon';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -51,7 +51,7 @@ export function Tabs() {
             fontSize: 11,
             lineHeight: 15,
             fontWeight: '700',
-            marginHorizontal: -4,
+            marginHorizontal: isWide ? 0 : -4,
           },
           tabBarStyle: isWide ? undefined : { height: BAR_HEIGHT + bottom },
         })}

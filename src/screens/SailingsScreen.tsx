@@ -20,7 +20,6 @@ import { useTravelMode } from '../hooks/useTravelMode';
 import type { RoutesStackParams } from '../lib/screenParams';
 import { setTravelMode } from '../store/trip';
 import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 
 export function SailingsScreen({ route, navigation }: NativeStackScreenProps<RoutesStackParams, 'Sailings'>) {
@@ -45,13 +44,9 @@ export function SailingsScreen({ route, navigation }: NativeStackScreenProps<Rou
     <>
       <DatePicker today={today} value={date} onChange={setSelectedDate} />
       <TravelModeControl value={mode} onChange={setTravelMode} />
-      {!detailSailing && (
-        <>
-          <ScheduleErrors schedule={schedule} />
-          {nextSailing && <TravelNotice sailing={nextSailing} schedule={schedule} now={now} />}
-          <Bulletins bulletins={schedule.data?.bulletins} now={now} />
-        </>
-      )}
+      <ScheduleErrors schedule={schedule} />
+      {nextSailing && <TravelNotice sailing={nextSailing} schedule={schedule} now={now} />}
+      <Bulletins bulletins={schedule.data?.bulletins} now={now} />
     </>
   );
 
@@ -62,16 +57,7 @@ export function SailingsScreen({ route, navigation }: NativeStackScreenProps<Rou
       title={formatDirection(direction)}
       accessibilityTitle={describeDirection(i18n, direction)}
       asOf={schedule.fetchedAt}
-      actions={
-        <>
-          <IconButton
-            icon="swap-horiz"
-            label={i18n.t('sailings.reverse')}
-            onPress={() => navigation.setParams({ directionId: oppositeOf(direction).id })}
-          />
-          <FavoriteButton direction={direction} />
-        </>
-      }
+      actions={<FavoriteButton direction={direction} />}
     >
       <View style={styles.panes}>
         <Column fill>
@@ -82,12 +68,13 @@ export function SailingsScreen({ route, navigation }: NativeStackScreenProps<Rou
             header={header}
             selectedId={detailSailing?.id}
             onSelect={isWide ? setSelectedId : (sailingId) => navigation.navigate('SailingDetail', { sailingId })}
+            onReverse={() => navigation.setParams({ directionId: oppositeOf(direction).id })}
             onShowNextDay={dates.includes(nextDate) ? () => setSelectedDate(nextDate) : undefined}
           />
         </Column>
         {detailSailing && (
           <Column fill>
-            <SailingDetail sailingId={detailSailing.id} schedule={schedule} stacked />
+            <SailingDetail sailingId={detailSailing.id} schedule={schedule} isPane />
           </Column>
         )}
       </View>

@@ -78,7 +78,7 @@ test('a cancelled sailing shows 0%', async () => {
 test('a departed sailing shows no odds', async () => {
   await renderApp();
   await press(new RegExp(`^${EASTBOUND},`));
-  await press('Show 1 earlier sailing');
+  await press('1 earlier sailing');
   await press(/^11:40/);
 
   expect(screen.getByText('It left at 11:42 AM, due at Seattle about 12:17 PM.')).toBeOnTheScreen();

@@ -14,18 +14,18 @@ interface Props {
   sailingId: string;
   /** The schedule for the route and service date of `sailingId`. */
   schedule: Schedule;
-  /** Forces a single column on wide screens. */
-  stacked?: boolean;
+  /** Set when rendered beside the sailing list, which already has the mode control, bulletins and feed errors. */
+  isPane?: boolean;
 }
 
 /** Shows the plan for `sailingId`, or its loading, error or not-found state. */
-export function SailingDetail({ sailingId, schedule, stacked }: Props) {
+export function SailingDetail({ sailingId, schedule, isPane }: Props) {
   const { t } = useI18n();
   const { openSailings, openHome } = useAppNavigation();
   const { data, errorCode } = schedule;
   const sailing = data?.sailings.find(({ id }) => id === sailingId);
   if (data && sailing)
-    return <SailingPlan key={sailingId} sailing={sailing} date={data.date} schedule={schedule} stacked={stacked} />;
+    return <SailingPlan key={sailingId} sailing={sailing} date={data.date} schedule={schedule} isPane={isPane} />;
 
   const direction = parseSailingId(sailingId)?.direction;
   // The server rejects a past service date with "bad_request".

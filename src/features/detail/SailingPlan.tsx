@@ -38,11 +38,11 @@ interface Props {
   /** The service date of `sailing`. */
   date: string;
   schedule: Schedule;
-  /** Forces a single column on wide screens. */
-  stacked?: boolean;
+  /** Set when rendered beside the sailing list, which already has the mode control, bulletins and feed errors. */
+  isPane?: boolean;
 }
 
-export function SailingPlan({ sailing, date, schedule, stacked }: Props) {
+export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
   const { t } = useI18n();
   const { openMap } = useAppNavigation();
   const now = useNow();
@@ -65,7 +65,7 @@ export function SailingPlan({ sailing, date, schedule, stacked }: Props) {
       {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
       <ArmReminder sailing={sailing} plan={plan} />
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
-      <FarSideBanner travel={travel.data} direction={direction} />
+      {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
       {upcoming.at(-1) === sailing && (
         <Banner tone="warning" icon="bedtime" title={t('odds.lastBoat.title')} body={t('odds.lastBoat.body')} />
       )}
@@ -73,17 +73,17 @@ export function SailingPlan({ sailing, date, schedule, stacked }: Props) {
       {plan.state === 'planned' && plan.connection && (
         <ConnectionCard sailingId={sailing.id} connection={plan.connection} />
       )}
-      <ScheduleErrors schedule={schedule} />
+      {!isPane && <ScheduleErrors schedule={schedule} />}
       {plan.state !== 'travelUnknown' && <PanelError title={t(`odds.travelError.${mode}`)} feed={travel} />}
       {isBoardable && <StartPointRow />}
-      {isBoardable && <TravelModeControl value={mode} onChange={setTravelMode} />}
+      {isBoardable && !isPane && <TravelModeControl value={mode} onChange={setTravelMode} />}
     </>
   );
 
   const secondaryContent = (
     <>
       {isBoardable && <SailingFacts sailing={sailing} date={date} mode={mode} now={now} />}
-      <Bulletins bulletins={schedule.data?.bulletins} now={now} />
+      {!isPane && <Bulletins bulletins={schedule.data?.bulletins} now={now} />}
       <OddsExplanation result={result} schedule={schedule} now={now} />
       <TerminalCameras terminalId={sailing.departTerminalId} />
       <Button
@@ -100,7 +100,7 @@ export function SailingPlan({ sailing, date, schedule, stacked }: Props) {
 
   return (
     <ScrollContent onRefresh={() => Promise.all([schedule.refetch(), travel.refetch()])}>
-      <TwoColumns first={primaryContent} second={showsSecondary && secondaryContent} stacked={stacked} />
+      <TwoColumns first={primaryContent} second={showsSecondary && secondaryContent} stacked={isPane} />
     </ScrollContent>
   );
 }

@@ -46,5 +46,5 @@ export function LikelyBoatRow({ result, now, heading }: { result: PlanResult; no
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
-  facts: { flexGrow: 1, flexBasis: 160, gap: 2 },
+  facts: { flexGrow: 1, flexBasis: 172, gap: 2 },
 });

@@ -11,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { EmptyState } from '../../ui/EmptyState';
+import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
 
 interface Props {
@@ -20,12 +21,22 @@ interface Props {
   header: ReactNode;
   selectedId?: string;
   onSelect(sailingId: string): void;
+  onReverse(): void;
   /** Undefined on the last day of the date picker. */
   onShowNextDay?(): void;
 }
 
 /** One day's sailings in one direction. Past sailings are collapsed, so the list opens at the next boat. */
-export function SailingList({ sailings, schedule, now, header, selectedId, onSelect, onShowNextDay }: Props) {
+export function SailingList({
+  sailings,
+  schedule,
+  now,
+  header,
+  selectedId,
+  onSelect,
+  onReverse,
+  onShowNextDay,
+}: Props) {
   const { t } = useI18n();
   const pullToRefresh = usePullToRefresh(schedule.refetch);
   const [showsPast, setShowsPast] = useState(false);
@@ -58,14 +69,17 @@ export function SailingList({ sailings, schedule, now, header, selectedId, onSel
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           {header}
-          {hiddenCount > 0 && (
-            <Button
-              variant="text"
-              icon="history"
-              label={t('sailings.showEarlier', { count: hiddenCount })}
-              onPress={() => setShowsPast(true)}
-            />
-          )}
+          <Row wrap spread>
+            {hiddenCount > 0 && (
+              <Button
+                variant="text"
+                icon="history"
+                label={t('sailings.showEarlier', { count: hiddenCount })}
+                onPress={() => setShowsPast(true)}
+              />
+            )}
+            <Button variant="text" icon="swap-horiz" label={t('sailings.reverse')} onPress={onReverse} />
+          </Row>
         </Column>
       }
       ListEmptyComponent={renderEmpty()}
@@ -75,5 +89,5 @@ export function SailingList({ sailings, schedule, now, header, selectedId, onSel
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  header: { paddingBottom: spacing.sm },
+  header: { paddingBottom: spacing.xs },
 });

@@ -107,5 +107,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   summary: { alignItems: 'center' },
-  facts: { flexGrow: 1, flexBasis: 160, gap: 2 },
+  facts: { flexGrow: 1, flexBasis: 172, gap: 2 },
 }));

@@ -3,7 +3,7 @@ import type { firstRun as english } from '../en/firstRun';
 export const firstRun: typeof english = {
   step: 'Paso %{number} de %{total}',
   welcome: {
-    title: '¿Alcanzarás el barco?',
+    title: '¿Llegas al barco?',
     body: 'Dockward convierte el tráfico, el espacio a bordo y los retrasos en tu probabilidad y tu hora de salir.',
   },
   disclaimer: {
