@@ -38,7 +38,9 @@ export async function runServer(
     stopRequested,
     async stop() {
       clearInterval(timer);
-      await server.close();
+      // Closing skips a keep-alive connection that is mid-request, which then holds the shutdown for its idle timeout.
+      const idleTimer = setInterval(() => server.api.server.closeIdleConnections(), TICK_MS);
+      await server.close().finally(() => clearInterval(idleTimer));
     },
   };
 }
