@@ -11,15 +11,14 @@ import { Screen } from '../ui/Screen';
 export function CamerasScreen({ route }: BottomTabScreenProps<TabParams, 'Cameras'>) {
   const { t } = useI18n();
   const feed = useCameras();
-  const { terminals, selectedId, selectTerminal } = useTerminalSelection(route.params);
-  const selectedTerminals = terminals.filter(({ id }) => selectedId === null || id === selectedId);
+  const { options, selectedId, selectedTerminals, selectTerminal } = useTerminalSelection(route.params);
 
   // The keys reset the scroll positions.
   return (
     <Screen title={t('common.tabs.Cameras')} fullWidth asOf={feed.fetchedAt}>
       <TerminalFilter
-        key={`filter-${terminals[0]?.id}`}
-        terminals={terminals}
+        key={`filter-${options[0]?.id}`}
+        terminals={options}
         selectedId={selectedId}
         onSelect={selectTerminal}
       />

@@ -19,8 +19,8 @@ const STALE_IMAGE_AGE_MIN = 6;
 const UPDATE_INTERVAL_MIN = { holding: 1, approach: 2 };
 
 /** Most terminals get fewer cameras than they really have, because every test server downloads them all. */
-const TITLES = ['Holding lanes', 'Tollbooths', 'Approach road'];
-const CAMERA_COUNT_BY_TERMINAL_ID: Record<number, number> = { 3: 3, 8: 3, 9: 2, 12: 2 };
+const TITLES = ['Holding lanes', 'Tollbooths', 'Approach road', 'Upper approach'];
+const CAMERA_COUNT_BY_TERMINAL_ID: Record<number, number> = { 3: 4, 8: 3, 9: 2 };
 
 const HOLDING_CAMERA_IDS = TERMINALS.map(({ cameraIds }) => Number(cameraIds[0]));
 

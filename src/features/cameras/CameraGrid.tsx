@@ -1,7 +1,7 @@
 import type { CamerasReply, Terminal } from '@dockward/core';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CameraRow } from './CameraRow';
 import { CameraViewer } from './CameraViewer';
@@ -30,11 +30,6 @@ export function CameraGrid({ feed, terminals }: { feed: Feed<CamerasReply>; term
 
   return (
     <>
-      {feed.errorCode && (
-        <View style={styles.error}>
-          <PanelError title={t('cameras.feedError')} feed={feed} />
-        </View>
-      )}
       <FlashList
         {...pullToRefresh}
         {...viewabilityProps}
@@ -45,6 +40,7 @@ export function CameraGrid({ feed, terminals }: { feed: Feed<CamerasReply>; term
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
+        ListHeaderComponent={<PanelError title={t('cameras.feedError')} feed={feed} />}
         ListEmptyComponent={
           <>
             {feed.data && (
@@ -65,6 +61,5 @@ export function CameraGrid({ feed, terminals }: { feed: Feed<CamerasReply>; term
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
 });
