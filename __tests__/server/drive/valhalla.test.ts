@@ -221,6 +221,11 @@ describeWithValhalla('importRoads', () => {
     );
   });
 
+  test('refuses files that overlap', async () => {
+    const paths = [writeInputFile(SAMPLE_PBF), writeInputFile(SAMPLE_PBF)];
+    await expect(importFiles(paths)).rejects.toThrow(`${paths.join(', ')}: the files overlap`);
+  });
+
   test('the command prints its progress and needs no database', () => {
     const inputPath = writeInputFile(POULSBO_PBF);
     const { status, stdout } = spawnSync(process.execPath, ['--import', 'tsx', 'server/drive/import.ts', inputPath], {

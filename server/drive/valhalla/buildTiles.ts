@@ -32,6 +32,14 @@ const FAILURE_CAUSES = [
   [/\.bin: No such file/, 'the file contains no roads.'],
 ] as const;
 
+const DUPLICATES_LOG_LINE = /Possible duplicates at level: \d+ = (\d+)/;
+
+interface BuildResult {
+  /** Null on success. */
+  failureCause: string | null;
+  duplicateEdgeCount: number;
+}
+
 /** Asks the package's `valhalla` command, which is on PATH only under `npm run`, for this platform's binary. */
 async function findBuilder(): Promise<string> {
   const packageDirectory = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
@@ -40,12 +48,12 @@ async function findBuilder(): Promise<string> {
   return join(stdout.trim(), 'valhalla_build_tiles');
 }
 
-/** Builds tiles in `workDirectory`/tiles. Returns the cause of a failure, or null on success. */
+/** Builds tiles in `workDirectory`/tiles. */
 async function runBuilder(
   inputPaths: string[],
   workDirectory: string,
   reportProgress: ProgressReporter,
-): Promise<string | null> {
+): Promise<BuildResult> {
   // The builder detects the format from the file extension, which a download may lack.
   const linkPaths = await Promise.all(
     inputPaths.map(async (inputPath, index) => {
@@ -57,25 +65,41 @@ async function runBuilder(
   const config = JSON.stringify(createBuilderConfig(join(workDirectory, 'tiles')));
   // Spawned directly, because `valhalla build_tiles` exits with 0 when the builder aborts.
   const builder = spawn(await findBuilder(), ['--inline-config', config, ...linkPaths], { cwd: workDirectory });
+  let duplicateEdgeCount = 0;
   createInterface(builder.stdout).on('line', (line) => {
     const stage = STAGES.find(([marker]) => line.includes(marker));
     if (stage) reportProgress(stage[1]);
+    duplicateEdgeCount += Number(DUPLICATES_LOG_LINE.exec(line)?.[1] ?? 0);
   });
 
   const [stderr, [exitCode, signal]] = await Promise.all([text(builder.stderr), once(builder, 'close')]);
-  if (exitCode === 0) return null;
+  if (exitCode === 0) return { failureCause: null, duplicateEdgeCount };
   const knownCause = FAILURE_CAUSES.find(([pattern]) => pattern.test(stderr))?.[1];
-  return knownCause ?? `the tile builder failed (${signal ?? `exit code ${exitCode}`}). ${stderr.trim()}`;
+  const unknownCause = `the tile builder failed (${signal ?? `exit code ${exitCode}`}). ${stderr.trim()}`;
+  return { failureCause: knownCause ?? unknownCause, duplicateEdgeCount };
 }
 
-/** The builder does not say which input it failed on, so this runs it on each one alone. */
-async function describeFailure(inputPaths: string[], outputDirectory: string, cause: string): Promise<string> {
-  if (inputPaths.length === 1) return `${inputPaths[0]}: ${cause}`;
-  for (const inputPath of inputPaths) {
-    const fileCause = await runBuilder([inputPath], await mkdtemp(join(outputDirectory, 'build-')), ignoreProgress);
-    if (fileCause) return `${inputPath}: ${fileCause}`;
+/** Throws a `UsageError` that names the files at fault unless `result`, the build of all `inputPaths`, is usable. */
+async function assertUsableBuild(result: BuildResult, inputPaths: string[], workDirectory: string): Promise<void> {
+  if (inputPaths.length === 1) {
+    if (result.failureCause) throw new UsageError(`${inputPaths[0]}: ${result.failureCause}`);
+    return;
   }
-  return `${inputPaths.join(', ')}: each file builds alone, but not together. Combine them with \`osmium merge\`.`;
+  if (!result.failureCause && result.duplicateEdgeCount === 0) return;
+
+  // The builder does not say which file it failed on, and it duplicates the roads that two files share, which breaks
+  // routing. Building each file alone reveals both.
+  let expectedDuplicateCount = 0;
+  for (const inputPath of inputPaths) {
+    const fileResult = await runBuilder([inputPath], await mkdtemp(join(workDirectory, 'file-')), ignoreProgress);
+    if (fileResult.failureCause) throw new UsageError(`${inputPath}: ${fileResult.failureCause}`);
+    expectedDuplicateCount += fileResult.duplicateEdgeCount;
+  }
+  const fileList = inputPaths.join(', ');
+  if (result.failureCause) throw new UsageError(`${fileList}: ${result.failureCause}`);
+  if (result.duplicateEdgeCount > expectedDuplicateCount) {
+    throw new UsageError(`${fileList}: the files overlap. Combine them with \`osmium merge\`.`);
+  }
 }
 
 /** Writes the tile archive for the PBF files at `inputPaths`. Throws a `UsageError` that names a bad file. */
@@ -85,8 +109,8 @@ export async function buildTileArchive(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const workDirectory = await mkdtemp(join(outputDirectory, 'build-'));
-  const failureCause = await runBuilder(inputPaths, workDirectory, reportProgress);
-  if (failureCause) throw new UsageError(await describeFailure(inputPaths, outputDirectory, failureCause));
+  const result = await runBuilder(inputPaths, workDirectory, reportProgress);
+  await assertUsableBuild(result, inputPaths, workDirectory);
 
   reportProgress('Archiving tiles');
   const tileDirectory = join(workDirectory, 'tiles');

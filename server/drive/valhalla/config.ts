@@ -63,7 +63,7 @@ export function createRouterConfig(versionDirectory: string) {
       grid: { size: 500, cache_size: 64 },
     },
     service_limits: {
-      // Without this, `exclude_ferries` is ignored.
+      // Permits `exclude_ferries`.
       allow_hard_exclusions: true,
       auto: { max_distance: 1_000_000, max_locations: 2, max_matrix_distance: 0, max_matrix_location_pairs: 0 },
       pedestrian: {
