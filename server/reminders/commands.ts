@@ -173,7 +173,10 @@ export async function updateReminder(
   { originLat, originLon, ...fields }: ReminderPatch,
 ): Promise<Reminder> {
   const hasOrigin = originLat !== undefined && originLon !== undefined;
-  const changes = hasOrigin ? { ...fields, origin: coarsen({ lat: originLat, lon: originLon }) } : fields;
+  // A transit option belongs to the origin that it was chosen for.
+  const changes = hasOrigin
+    ? { transitOption: null, ...fields, origin: coarsen({ lat: originLat, lon: originLon }) }
+    : fields;
   // The app sends an origin alone when it follows the rider's location. That still warrants "Window changed".
   const isRiderEdit = 'placeId' in fields || 'bufferMin' in fields || 'transitOption' in fields;
 

@@ -41,7 +41,7 @@ function isReusable(prediction: Prediction, origin: Point): boolean {
   return metresBetween(origin, { lat: prediction.originLat, lon: prediction.originLon }) <= PREDICTION_REUSE_DISTANCE_M;
 }
 
-function resolveTravel(reply?: TravelReply, selected?: TransitOption, fallback?: Prediction): Travel {
+export function resolveTravel(reply?: TravelReply, selected?: TransitOption, fallback?: Prediction): Travel {
   if (reply?.kind === 'transit') return { kind: 'transit', options: reply.options, chosen: selected ?? null };
   if (reply) return reply;
   return fallback ? { kind: 'cached', travelMin: fallback.travelMin, leaveBy: fallback.leaveBy } : { kind: 'unknown' };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Latitude, Longitude } from '../geo';
 import { epochMs, IsoTime } from '../time';
 import { BufferMin, Language, TravelMode } from './rider';
+import { parseSailingId } from './sailings';
 import { TransitOption } from './transit';
 
 export const DEFAULT_LEAD_MIN = 5;
@@ -49,7 +50,7 @@ export type TripObstacle = z.infer<typeof TripObstacle>;
 
 export const Reminder = z.object({
   id: z.string(),
-  sailingId: z.string(),
+  sailingId: z.string().refine((id) => parseSailingId(id) !== undefined),
   mode: TravelMode,
   placeId: z.string().nullable(),
   /** The origin and `pushToken` are erased once the sailing has left. */

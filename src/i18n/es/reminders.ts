@@ -1,3 +1,73 @@
 import type { reminders as english } from '../en/reminders';
 
-export const reminders: typeof english = {};
+export const reminders: typeof english = {
+  channelName: 'Avisos de salidas',
+  arm: 'Activar aviso',
+  confirmArm: 'Activarlo',
+  notArmed: 'No se activó',
+  notSaved: 'No se guardó',
+  delete: 'Eliminar aviso',
+  editHint: 'Editar el aviso',
+  openSailing: 'Ver la salida',
+  findAnother: 'Buscar otro barco',
+  lead: 'Anticipación',
+  leadShort: '%{minutes}\u00a0min antes',
+  boat: 'Barco de %{time}',
+  alertAt: 'Alerta: %{time}',
+  alertSent: 'Alerta enviada',
+  past: 'Anteriores',
+  syncError: 'No se pudieron actualizar los avisos',
+  mirrorNote:
+    'Las alertas se guardan en este teléfono y suenan incluso sin conexión. Los cambios pueden llegar tarde con Dockward cerrado, así que ábrelo antes de salir.',
+  states: { armed: 'Activo', changed: 'Cambió', notified: 'Notificado', expired: 'Vencido', cancelled: 'Cancelado' },
+  armedFor: { drive: 'Activo para ir en auto', transit: 'Activo para ir en transporte' },
+  armAgain: { today: 'Repetir hoy', tomorrow: 'Repetir mañana' },
+  noRepeat: {
+    today: 'Hoy no hay barco de %{time}. Elige otro.',
+    tomorrow: 'Mañana no hay barco de %{time}. Elige otro.',
+  },
+  toast: { armed: 'Aviso activado', saved: 'Aviso guardado', deleted: 'Aviso eliminado' },
+  preview: {
+    at: 'Alerta: %{time}. Hora de salir: %{leaveBy}.',
+    now: 'Alerta inmediata. Hora de salir: %{leaveBy}.',
+    early: 'Además, alerta “Sal antes”: %{time}',
+    unknown: 'Cuánto antes de tu hora de salir te avisamos.',
+    alerted: 'Ya se envió “Hora de salir”. Solo se envía una vez.',
+    farSide: 'Este punto de partida está al otro lado del agua.',
+  },
+  start: {
+    title: 'Sales desde',
+    position: 'Ubicación actual',
+    positionHint: 'Si cambias de lugar, abre Dockward allí y el aviso te seguirá.',
+    stored: 'Punto de partida original',
+    missing: 'Un aviso necesita un punto de partida',
+    missingHint: 'Activa la ubicación o guarda un lugar en Ajustes.',
+  },
+  empty: {
+    title: 'No hay avisos',
+    body: 'Activa uno en cualquier salida y Dockward te dirá cuándo es hora de salir.',
+    action: 'Elegir una salida',
+  },
+  denied: {
+    title: 'Las alertas están desactivadas',
+    body: 'Dockward no puede decirte cuándo salir hasta que permitas sus notificaciones.',
+    action: 'Abrir ajustes',
+  },
+  exactAlarms: {
+    title: 'Permite alertas puntuales',
+    body: 'Android puede retrasar una alerta si Dockward no tiene activado “Alarmas y recordatorios”.',
+    action: 'Abrir ajustes de alarmas',
+  },
+  scheduleError: {
+    title: 'Este teléfono no pudo programar la alerta',
+    body: 'Dockward seguirá intentándolo mientras esté abierto. Vigila la hora.',
+  },
+  test: {
+    title: 'Enviar una alerta de prueba',
+    detail: 'Comprueba que las alertas llegan a este teléfono',
+    notificationTitle: 'Prueba de Dockward',
+    notificationBody: 'Las notificaciones funcionan. “Hora de salir” llegará así.',
+    sent: 'Prueba enviada',
+    failed: 'No se pudo enviar la prueba. Inténtalo de nuevo.',
+  },
+};

@@ -1,0 +1,61 @@
+import { LeadMin, Reminder } from '@dockward/core';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { createLenientArraySchema, createPersistedStore } from './persisted';
+import type { ApiErrorCode } from '../services/apiClient';
+
+/** A null `placeId` stands for the device position. */
+const ArmDefaults = z.object({ leadMin: LeadMin, placeId: z.string().nullable() });
+type ArmDefaults = z.infer<typeof ArmDefaults>;
+
+const MirroredNotice = z.object({ reminderId: z.string(), fireAtMs: z.number() });
+export type MirroredNotice = z.infer<typeof MirroredNotice>;
+
+interface RemindersState {
+  reminders: Reminder[];
+  /** When the list was last fetched, in epoch milliseconds. */
+  fetchedAt: number | null;
+  /** Reminders deleted on the phone whose deletion the server has not confirmed. */
+  pendingDeleteIds: string[];
+  /** The notices handed to the operating system, by notice id. */
+  mirroredNotices: Record<string, MirroredNotice>;
+  defaultsByDirection: Record<string, ArmDefaults>;
+  hasOpenedExactAlarmSettings: boolean;
+}
+
+export const useRemindersStore = createPersistedStore<RemindersState>(
+  'reminders',
+  'userData',
+  {
+    reminders: [],
+    fetchedAt: null,
+    pendingDeleteIds: [],
+    mirroredNotices: {},
+    defaultsByDirection: {},
+    hasOpenedExactAlarmSettings: false,
+  },
+  {
+    reminders: createLenientArraySchema(Reminder),
+    fetchedAt: z.number().nullable(),
+    pendingDeleteIds: createLenientArraySchema(z.string()),
+    mirroredNotices: z.record(z.string(), MirroredNotice),
+    defaultsByDirection: z.record(z.string(), ArmDefaults),
+    hasOpenedExactAlarmSettings: z.boolean(),
+  },
+);
+
+interface SyncStatus {
+  isLoading: boolean;
+  errorCode?: ApiErrorCode;
+  /** True if the operating system rejected a notification in the latest mirror update. */
+  hasScheduleError: boolean;
+}
+
+export const useReminderSyncStore = create<SyncStatus>(() => ({ isLoading: false, hasScheduleError: false }));
+
+export function saveArmDefaults(directionId: string, defaults: ArmDefaults): void {
+  useRemindersStore.setState(({ defaultsByDirection }) => ({
+    defaultsByDirection: { ...defaultsByDirection, [directionId]: defaults },
+  }));
+}
