@@ -1,4 +1,5 @@
 import { type DriveTime, inRegion, type Point, Refusal, terminalById } from '@dockward/core';
+import { LRUCache } from 'lru-cache';
 
 import { createTimeline, estimateDriveTime, type Timeline } from './estimate';
 import { isFarSide } from './farSide';
@@ -7,6 +8,9 @@ import { createTrafficMonitor } from './traffic/monitor';
 import type { DatasetLoader } from '../imports/loader';
 import type { TrafficFeeds } from '../operator/traffic';
 import type { Subject } from '../subject';
+
+/** A reminder sweep uses one timeline for each service day. */
+const MAX_CACHED_TIMELINES = 64;
 
 export interface DriveTimes extends Subject {
   /** `at` is the departure time. Rejects with a `Refusal` when no route exists or no roads are imported. */
@@ -19,13 +23,13 @@ export function assertInRegion(origin: Point): void {
 
 export function createDriveTimes(roads: DatasetLoader<RoadNetwork>, feeds: TrafficFeeds): DriveTimes {
   const traffic = createTrafficMonitor(feeds, roads.getData);
-  let lastTimeline: Timeline | null = null;
+  const timelines = new LRUCache<string, Timeline, { at: Date; now: Date }>({
+    max: MAX_CACHED_TIMELINES,
+    memoMethod: (_key, _stale, { context: { at, now } }) => createTimeline(at, now),
+  });
 
   function getTimeline(at: Date, now: Date): Timeline {
-    if (lastTimeline?.atMs !== at.getTime() || lastTimeline.nowMs !== now.getTime()) {
-      lastTimeline = createTimeline(at, now);
-    }
-    return lastTimeline;
+    return timelines.memo(`${at.getTime()},${now.getTime()}`, { context: { at, now } });
   }
 
   return {

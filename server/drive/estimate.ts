@@ -18,8 +18,6 @@ const MAX_MIDPOINT_STEPS = 24;
 
 /** The part of an estimate that depends on the time but not on the route. A reminder sweep computes it once. */
 export interface Timeline {
-  atMs: number;
-  nowMs: number;
   atIso: string;
   nowIso: string;
   liveUntilIso: string;
@@ -39,8 +37,6 @@ export function createTimeline(at: Date, now: Date): Timeline {
     addMinutes(at, step * OUTLOOK_STEP_MIN),
   );
   return {
-    atMs: at.getTime(),
-    nowMs: now.getTime(),
     atIso: pacificIso(at),
     nowIso: pacificIso(now),
     liveUntilIso: pacificIso(addMinutes(now, LIVE_HORIZON_MIN)),
