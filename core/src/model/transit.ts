@@ -5,6 +5,9 @@ import { IsoTime } from '../time';
 import { TerminalId } from './network';
 import { numberParam, TimeParam } from './query';
 
+/** A reply holds at most this many options with a ride, and one more for walking all the way. */
+export const MAX_RIDE_OPTIONS = 6;
+
 export const TransitMode = z.enum(['bus', 'rail', 'waterTaxi', 'walk']);
 export type TransitMode = z.infer<typeof TransitMode>;
 

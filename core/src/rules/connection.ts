@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 
-import type { TransitOption } from '../model/transit';
+import { MAX_RIDE_OPTIONS, type TransitOption } from '../model/transit';
 import { epochMs, minutesBetween, offsetOf, toIso } from '../time';
 import { floorToMinute, leaveByFor } from './leaveBy';
 
@@ -10,6 +10,10 @@ export const COMFORTABLE_SPARE_MIN = 6;
 
 export function doorToTerminalMin(option: TransitOption): number {
   return Math.ceil(minutesBetween(option.departAt, option.arriveAt));
+}
+
+export function getSpareMinutes(option: TransitOption, deadline: Date): number {
+  return Math.floor(minutesBetween(option.arriveAt, deadline));
 }
 
 /** A walk keeps no timetable: it starts in comfortable time, or now. */
@@ -32,20 +36,31 @@ export function openConnections(options: readonly TransitOption[], deadline: Dat
     .sort((a, b) => epochMs(b.departAt) - epochMs(a.departAt));
 }
 
-/** The rider's choice, or the next one once it has gone; by default the latest with time to spare. */
+/** A delay moves the deadline, and later options can then push a choice that still runs off the planner's list. */
+function isPushedOffList(chosen: TransitOption, options: readonly TransitOption[]): boolean {
+  const rides = options.filter(({ mode }) => mode !== 'walk');
+  const isLater = ({ id, departAt }: TransitOption) => id !== chosen.id && epochMs(departAt) > epochMs(chosen.departAt);
+  return rides.length >= MAX_RIDE_OPTIONS && rides.every(isLater);
+}
+
+/** Returns the latest of `open` with `COMFORTABLE_SPARE_MIN` to spare, or else the one that leaves first. */
+function pickSafeConnection(open: readonly TransitOption[], deadline: Date): TransitOption | undefined {
+  return open.find((option) => getSpareMinutes(option, deadline) >= COMFORTABLE_SPARE_MIN) ?? open.at(-1);
+}
+
+/**
+ * Returns `chosen` while it is open, and by default the latest option with time to spare. A choice that has left, is
+ * cancelled or runs too late gives way to one that leaves no later if there is one, or else to the next.
+ */
 export function pickConnection(
   options: readonly TransitOption[],
   chosen: TransitOption | null,
   deadline: Date,
   now: Date,
 ): TransitOption | undefined {
-  // A delay moves the deadline, and the planner's newer options can crowd out a choice that still runs.
-  const unlisted = chosen && !options.some(({ id }) => id === chosen.id) && options.length > 0;
-  const crowdedOut = unlisted && options.every(({ departAt }) => epochMs(departAt) > epochMs(chosen.departAt));
-  const open = openConnections(crowdedOut ? [...options, chosen] : options, deadline, now);
-  const byDefault = open.find(({ arriveAt }) => minutesBetween(arriveAt, deadline) >= COMFORTABLE_SPARE_MIN) ?? open[0];
-  if (!chosen) return byDefault;
+  if (!chosen) return pickSafeConnection(openConnections(options, deadline, now), deadline);
 
-  const kept = open.find(({ id }) => id === chosen.id);
-  return kept ?? (floorToMinute(chosen.departAt) < floorToMinute(now) ? open.at(-1) : byDefault);
+  const open = openConnections(isPushedOffList(chosen, options) ? [...options, chosen] : options, deadline, now);
+  const notLater = open.filter(({ departAt }) => epochMs(departAt) <= epochMs(chosen.departAt));
+  return open.find(({ id }) => id === chosen.id) ?? pickSafeConnection(notLater, deadline) ?? open.at(-1);
 }

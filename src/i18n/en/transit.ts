@@ -1,1 +1,42 @@
-export const transit = {};
+export const transit = {
+  title: 'To the %{terminal} terminal',
+  ferryTo: 'Ferry to %{terminal}',
+  now: 'Now',
+  cutoff: 'Walk-on cutoff',
+  options: 'Choose your connection',
+  yourConnection: 'Your connection',
+  seeOptions: 'Transit options',
+  line: { bus: 'Bus %{line}', rail: '%{line}', waterTaxi: 'Water taxi %{line}', walk: 'Walk all the way' },
+  leaveAndArrive: 'leave %{leave}, arrive %{arrive}',
+  walkTotal: '%{duration} walk',
+  transfers: { zero: 'Direct', one: '1 transfer', other: '%{count} transfers' },
+  spare: '%{duration} to spare',
+  tightSpare: 'Only %{duration} to spare',
+  noSpare: 'No time to spare',
+  leg: {
+    walkToStop: 'Walk %{duration} to %{stop}',
+    walkToTerminal: 'Walk %{duration} to the terminal',
+    toward: 'Toward %{headsign}',
+    board: 'Board at %{stop}',
+    alight: 'Get off at %{stop}, %{time}',
+    late: 'Running %{minutes}\u00a0min late',
+    onTime: 'On time',
+  },
+  lateNote: 'A late bus or train can make up time, so be at the stop when it is due.',
+  method: 'Times include 2 minutes at the stop before each ride. Walks are estimates. Confirm with the operator.',
+  credit: 'Timetable: %{agencies}.',
+  stale: 'Transit times from %{age}',
+  expired: {
+    title: 'Some connections may be missing',
+    body: 'Dockward has no timetable for that day from %{agencies}.',
+  },
+  noStop: {
+    title: 'No stop near your start point',
+    body: 'Dockward knows of no stop within a 25-minute walk. Try starting from a station or a park and ride.',
+  },
+  driving: {
+    title: 'This trip is set to Drive',
+    body: 'Switch to Transit to see the buses, trains and water taxis that reach this sailing.',
+    action: 'Switch to Transit',
+  },
+};
