@@ -5,6 +5,7 @@ import { type ForecastContext, getOverdueMin } from './context';
 import { UNMEASURED_DURATIONS } from './durations';
 import { getCalibrationKey } from './examples';
 import { extractFeatures, type ModelInput } from './features';
+import { getDockId } from './legs';
 import { type Estimate, toForecast } from './range';
 import type { Statistics } from './statistics';
 import { applyTurnaroundRule } from './turnaroundRule';
@@ -51,7 +52,8 @@ export function predictDelay(model: Model | null, context: ForecastContext, week
   const { target, now } = context;
   const minDelay = getOverdueMin(target, now);
   const statistics = model?.statisticsByWeekday[weekday];
-  if (!model || !statistics) return toForecast(estimateWithoutModel(context), 1, minDelay);
+  const hasDockHistory = statistics?.durations.turnaroundByDock[getDockId(target)] !== undefined;
+  if (!model || !statistics || !hasDockHistory) return toForecast(estimateWithoutModel(context), 1, minDelay);
 
   const estimate = evaluateEnsembles(model.ensembles, extractFeatures(context, statistics));
   return toForecast(
