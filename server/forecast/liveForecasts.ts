@@ -1,14 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  type Forecast,
-  MAX_DELAY_MIN,
-  PLANNING_DAYS,
-  RouteId,
-  type Sailing,
-  sailingStatus,
-  weekdayOf,
-} from '@dockward/core';
+import { type Forecast, MAX_DELAY_MIN, PLANNING_DAYS, RouteId, type Sailing, sailingStatus } from '@dockward/core';
 import { LRUCache } from 'lru-cache';
 
 import { serviceDate, serviceDayStart } from '../pacific';
@@ -21,7 +13,7 @@ import { type Model, predictDelay } from './model/predict';
 const LEAD_TIME_MIN = 240;
 
 interface DayInput {
-  weekday: number;
+  date: string;
   /** Minutes since the Unix epoch. */
   now: number;
   /** Distinct, in timetable order. */
@@ -37,11 +29,11 @@ interface CacheEntry {
 /** Returns one element for each of `sailings` (one route and service date): null unless the sailing is upcoming. */
 export type ForecastSailings = (sailings: Sailing[], model: Model | null, state: LiveState) => (Forecast | null)[];
 
-function forecastDay(model: Model | null, { weekday, now, legs }: DayInput): Map<string, Forecast> {
+function forecastDay(model: Model | null, { date, now, legs }: DayInput): Map<string, Forecast> {
   const forecastByLegKey = new Map<string, Forecast>();
   for (const [index, leg] of legs.entries()) {
     if (hasDeparted(leg) || now - leg.scheduledAt > MAX_DELAY_MIN) continue;
-    forecastByLegKey.set(getLegKey(leg), predictDelay(model, createContext(leg, legs.slice(0, index), now), weekday));
+    forecastByLegKey.set(getLegKey(leg), predictDelay(model, createContext(leg, legs.slice(0, index), now), date));
   }
   return forecastByLegKey;
 }
@@ -78,7 +70,7 @@ export function createSailingForecaster(): ForecastSailings {
     });
     const legByKey = new Map(rows.filter(({ sailing }) => !sailing.cancelled).map(({ legKey, leg }) => [legKey, leg]));
     const forecastByLegKey = getDayForecasts(`${firstSailing.routeId}|${date}`, model, {
-      weekday: weekdayOf(date),
+      date,
       now: Math.max(toEpochMinute(state.now), toEpochMinute(serviceDayStart(date)) - LEAD_TIME_MIN),
       legs: sortByTimetable(legByKey.values()),
     });

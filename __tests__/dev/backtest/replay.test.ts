@@ -50,12 +50,17 @@ test('changing later departures changes no earlier forecast', () => {
 test('changing departures does change later forecasts', () => {
   const cutoff = toEpochMinute('2027-01-10T12:00:00-08:00');
   const isLater = (time) => time > cutoff;
-  expect(selectPredictions(replayWithChangedFuture(cutoff), isLater)).not.toEqual(selectPredictions(PREDICTIONS, isLater));
+  expect(selectPredictions(replayWithChangedFuture(cutoff), isLater)).not.toEqual(
+    selectPredictions(PREDICTIONS, isLater),
+  );
 });
 
 test('deleting later rows changes no forecast of the remaining ones', () => {
   const cutoff = toEpochMinute('2027-01-11T15:30:00-08:00');
-  const { predictions } = replayDepartures(DEPARTURES.filter(({ scheduledAt }) => scheduledAt < cutoff), FROM_DATE);
+  const { predictions } = replayDepartures(
+    DEPARTURES.filter(({ scheduledAt }) => scheduledAt < cutoff),
+    FROM_DATE,
+  );
   expect(predictions).toEqual(PREDICTIONS.filter(({ departure }) => departure.scheduledAt < cutoff));
 });
 

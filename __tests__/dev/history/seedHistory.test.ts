@@ -40,7 +40,10 @@ test('the vessel that is always late is forecast late tomorrow', async () => {
 test('seeding again gives the same log', async () => {
   const { db } = server.database;
   const range = [new Date('2000-01-01'), new Date(TODAY)];
-  const countRows = async () => [(await loadDepartures(db, ...range)).length, (await loadFillRecords(db, ...range)).length];
+  const countRows = async () => [
+    (await loadDepartures(db, ...range)).length,
+    (await loadFillRecords(db, ...range)).length,
+  ];
   const expectedCounts = await countRows();
   await seedHistory(db, createFerryFeeds(server.operator.settings), NOW);
   expect(await countRows()).toEqual(expectedCounts);

@@ -1,4 +1,4 @@
-import { shiftDate, weekdayOf } from '@dockward/core';
+import { shiftDate } from '@dockward/core';
 
 import { aSailing, delayed, inMinutes, NOW } from '../../../dev/fixtures/rows';
 import { createSailingForecaster } from '../../../server/forecast/liveForecasts';
@@ -24,7 +24,9 @@ const NEXT_SAILING = aSailing({ scheduledDepart: inMinutes(20) });
 const createState = (fields = {}) => ({ vessels: [TACOMA], now: NOW, getLoggedDeparture: () => undefined, ...fields });
 
 function forecastMinutes(sailings, stateFields = {}) {
-  return createSailingForecaster()(sailings, null, createState(stateFields)).map((forecast) => forecast?.minutes ?? null);
+  return createSailingForecaster()(sailings, null, createState(stateFields)).map(
+    (forecast) => forecast?.minutes ?? null,
+  );
 }
 
 test("a vessel's late departure delays its next sailing", () => {
@@ -49,7 +51,7 @@ test('a sailing with no live status does not delay the next one', () => {
   expect(forecastMinutes([untracked, NEXT_SAILING])).toEqual([null, 0]);
 });
 
-test("a docked vessel is overdue only up to the time of its position", () => {
+test('a docked vessel is overdue only up to the time of its position', () => {
   const vessels = [{ ...TACOMA, updatedAt: inMinutes(-3) }];
   expect(forecastMinutes([aSailing({ scheduledDepart: inMinutes(-4) })], { vessels })).toEqual([1]);
 });
@@ -111,9 +113,7 @@ test('the live forecasts equal those that a replay of the logged day gives', () 
   const state = createState({ getLoggedDeparture: (key) => departures.find((leg) => getLegKey(leg) === key) });
 
   const expected = departures.map((leg) =>
-    leg.departedAt < NOW_MINUTE
-      ? null
-      : predictDelay(MODEL, reconstructContext(leg, departures, NOW_MINUTE), weekdayOf(TODAY)),
+    leg.departedAt < NOW_MINUTE ? null : predictDelay(MODEL, reconstructContext(leg, departures, NOW_MINUTE), TODAY),
   );
   expect(createSailingForecaster()(sailings, MODEL, state)).toEqual(expected);
 });

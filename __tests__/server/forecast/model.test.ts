@@ -1,4 +1,4 @@
-import { Forecast, shiftDate, weekdayOf } from '@dockward/core';
+import { Forecast, shiftDate } from '@dockward/core';
 import fc from 'fast-check';
 
 import { createContext, reconstructContext } from '../../../server/forecast/model/context';
@@ -15,7 +15,7 @@ function predictUnseenDays(model, horizonMin) {
   return UNSEEN_DAYS.flatMap(({ date, departuresByRoute: [departures] }) =>
     departures.map((departure) => {
       const context = reconstructContext(departure, departures, departure.scheduledAt - horizonMin);
-      return { departure, forecast: predictDelay(model, context, weekdayOf(date)) };
+      return { departure, forecast: predictDelay(model, context, date) };
     }),
   );
 }
@@ -50,7 +50,7 @@ test('too short a history gives no model', () => {
 
 test('a route that the history lacks is forecast by the rule', () => {
   const context = createContext(createLeg({ routeId: 'pd-tal', terminalId: 16, scheduledAt: 340 }), [], NOW_MINUTE);
-  expect(predictDelay(MODEL, context, 2)).toEqual(predictDelay(null, context, 2));
+  expect(predictDelay(MODEL, context, TODAY)).toEqual(predictDelay(null, context, TODAY));
 });
 
 test('calibration widens a range that is too narrow', () => {
@@ -79,7 +79,7 @@ test.each([
   fc.assert(
     fc.property(fc.array(legArbitrary), minuteArbitrary, (legs, scheduledAt) => {
       const context = createContext(createLeg({ scheduledAt }), legs.map(createLeg), NOW_MINUTE);
-      const { lowMin, minutes, highMin } = Forecast.parse(predictDelay(model, context, 2));
+      const { lowMin, minutes, highMin } = Forecast.parse(predictDelay(model, context, TODAY));
       expect(0 <= lowMin && lowMin <= minutes && minutes <= highMin).toBe(true);
     }),
   );

@@ -21,7 +21,10 @@ const EMPTY_BOARD = { getDay: () => undefined, getVessels: () => [] };
 
 /** The Tacoma's sailings from 13:30 to 17:40, during which it falls behind on every day of `HISTORY`. */
 const AFTERNOON_SAILINGS = [90, 140, 190, 240, 290, 340].map((minutes, index) =>
-  aSailing({ scheduledDepart: inMinutes(minutes), ...(index % 2 === 1 && { departTerminalId: 7, arriveTerminalId: 3 }) }),
+  aSailing({
+    scheduledDepart: inMinutes(minutes),
+    ...(index % 2 === 1 && { departTerminalId: 7, arriveTerminalId: 3 }),
+  }),
 );
 
 async function createDatabase() {

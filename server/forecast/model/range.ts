@@ -19,12 +19,17 @@ export interface Outcome {
   actualDelay: number;
 }
 
-/** Rounds `estimate`, with its widths multiplied by `scale`. No field is below `minDelay` or 0. */
+/** Whole minutes, never below `minDelay` or 0. */
+export function roundDelay(delay: number, minDelay: number): number {
+  return Math.max(0, minDelay, Math.round(delay));
+}
+
+/** Rounds `estimate`, with its widths multiplied by `scale`. */
 export function toForecast({ median, lowerWidth, upperWidth }: Estimate, scale: number, minDelay: number): Forecast {
   return {
-    minutes: Math.max(0, minDelay, Math.round(median)),
-    lowMin: Math.max(0, minDelay, Math.round(median - scale * lowerWidth)),
-    highMin: Math.max(0, minDelay, Math.round(median + scale * upperWidth)),
+    minutes: roundDelay(median, minDelay),
+    lowMin: roundDelay(median - scale * lowerWidth, minDelay),
+    highMin: roundDelay(median + scale * upperWidth, minDelay),
   };
 }
 

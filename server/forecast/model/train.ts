@@ -1,9 +1,8 @@
 import { weekdayOf } from '@dockward/core';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { createExamples, type Example, getCalibrationKey } from './examples';
 import { type Departure, groupByServiceDay, type ServiceDay } from './legs';
-import { type Ensembles, evaluateEnsembles, type Model } from './predict';
+import { type Ensembles, type EnsemblesByFold, evaluateEnsembles, getFoldIndex, type Model } from './predict';
 import { calibrateScale, type Outcome } from './range';
 import { aggregateBy } from '../aggregate';
 import { computeStatistics } from './statistics';
@@ -17,75 +16,71 @@ export const MAX_TRAINING_DAYS = 70;
 const WARM_UP_DAYS = 2;
 const CALIBRATION_DAYS = 14;
 
-/**
- * Days are split into two folds, and each median ensemble is fitted without one of them. Every day thus has
- * out-of-sample errors, which the range is fitted and calibrated on.
- */
-const FOLD_INDEXES = [0, 1];
-
 /** A short history gets fewer trees, which limits overfitting. */
-const MEDIAN_TREES = { perDay: 5, maxCount: 150, learningRate: 0.08 };
-const RANGE_TREES = { perDay: 3, maxCount: 30, learningRate: 0.6 };
+interface TreeBudget {
+  perDay: number;
+  maxCount: number;
+  learningRate: number;
+}
+
+const MEDIAN_TREES: TreeBudget = { perDay: 10, maxCount: 150, learningRate: 0.08 };
+const RANGE_TREES: TreeBudget = { perDay: 6, maxCount: 30, learningRate: 0.6 };
 
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 interface ExampleDay {
-  foldIndex: number;
+  foldIndex: 0 | 1;
   examples: Example[];
 }
 
 export interface TrainingResult {
   history: ServiceDay[];
-  ensembles: Ensembles;
+  ensemblesByFold: EnsemblesByFold;
   /** Out-of-sample results on the last `CALIBRATION_DAYS`. */
   outcomesByDay: Outcome[][];
 }
 
 function createExampleDay(day: ServiceDay, earlierDays: ServiceDay[]): ExampleDay {
   return {
-    foldIndex: (Date.parse(day.date) / millisecondsInDay) % FOLD_INDEXES.length,
+    foldIndex: getFoldIndex(day.date),
     examples: createExamples(day, computeStatistics(earlierDays, weekdayOf(day.date))),
   };
 }
 
-/** Fits the delay that remains after the baseline and, if given, the day's element of `heldOutEnsembles`. */
 function fitQuantile(
   days: ExampleDay[],
   quantile: number,
-  treeOptions: { treeCount: number; learningRate: number },
-  heldOutEnsembles: Ensemble[] = [],
+  { perDay, maxCount, learningRate }: TreeBudget,
+  getTarget: (example: Example) => number,
 ): Ensemble {
-  const rows = days.flatMap(({ examples }) => examples.map(({ features }) => features));
-  const targets = days.flatMap(({ foldIndex, examples }) =>
-    examples.map(
-      ({ actualDelay, baseline, features }) =>
-        actualDelay - baseline - evaluateEnsemble(heldOutEnsembles[foldIndex] ?? [], features),
-    ),
-  );
-  return fitEnsemble(rows, targets, { quantile, ...treeOptions });
+  const examples = days.flatMap((day) => day.examples);
+  const rows = examples.map(({ features }) => features);
+  const treeCount = Math.min(maxCount, perDay * days.length);
+  return fitEnsemble(rows, examples.map(getTarget), { quantile, treeCount, learningRate });
 }
 
-function getTreeOptions({ perDay, maxCount, learningRate }: typeof MEDIAN_TREES, dayCount: number) {
-  return { treeCount: Math.min(maxCount, perDay * dayCount), learningRate };
+const getBaselineError = ({ actualDelay, baseline }: Example) => actualDelay - baseline;
+
+/** Fits the range to the errors on `days` of a median that was fitted without them. */
+function fitRange(days: ExampleDay[], heldOutMedian: Ensemble): Omit<Ensembles, 'median'> {
+  const getError = (example: Example) => getBaselineError(example) - evaluateEnsemble(heldOutMedian, example.features);
+  return { lower: fitQuantile(days, 0.1, RANGE_TREES, getError), upper: fitQuantile(days, 0.9, RANGE_TREES, getError) };
 }
 
-function fitEnsembles(days: ExampleDay[]): Ensembles {
-  const median = FOLD_INDEXES.map((heldOutIndex) => {
-    const trainingDays = days.filter(({ foldIndex }) => foldIndex !== heldOutIndex);
-    return fitQuantile(trainingDays, 0.5, getTreeOptions(MEDIAN_TREES, days.length));
-  });
-  const rangeOptions = getTreeOptions(RANGE_TREES, days.length);
-  return {
-    median,
-    lower: fitQuantile(days, 0.1, rangeOptions, median),
-    upper: fitQuantile(days, 0.9, rangeOptions, median),
-  };
+function fitFolds(days: ExampleDay[]): EnsemblesByFold {
+  const evenDays = days.filter(({ foldIndex }) => foldIndex === 0);
+  const oddDays = days.filter(({ foldIndex }) => foldIndex === 1);
+  const evenMedian = fitQuantile(evenDays, 0.5, MEDIAN_TREES, getBaselineError);
+  const oddMedian = fitQuantile(oddDays, 0.5, MEDIAN_TREES, getBaselineError);
+  return [
+    { median: oddMedian, ...fitRange(oddDays, evenMedian) },
+    { median: evenMedian, ...fitRange(evenDays, oddMedian) },
+  ];
 }
 
-function evaluateHeldOut(ensembles: Ensembles, { foldIndex, examples }: ExampleDay): Outcome[] {
-  const heldOutEnsembles = { ...ensembles, median: ensembles.median.slice(foldIndex, foldIndex + 1) };
+function evaluateHeldOut(ensemblesByFold: EnsemblesByFold, { foldIndex, examples }: ExampleDay): Outcome[] {
   return examples.map((example) => ({
-    estimate: evaluateEnsembles(heldOutEnsembles, example),
+    estimate: evaluateEnsembles(ensemblesByFold[foldIndex], example),
     routeId: example.routeId,
     horizonMin: example.horizonMin,
     actualDelay: example.actualDelay,
@@ -99,25 +94,31 @@ export function trainEnsembles(history: ServiceDay[]): TrainingResult | null {
   const days = history
     .slice(startIndex)
     .map((day, index) => createExampleDay(day, history.slice(0, startIndex + index)));
-  const ensembles = fitEnsembles(days);
-  const outcomesByDay = days.slice(-CALIBRATION_DAYS).map((day) => evaluateHeldOut(ensembles, day));
-  return { history, ensembles, outcomesByDay };
+  const ensemblesByFold = fitFolds(days);
+  const outcomesByDay = days.slice(-CALIBRATION_DAYS).map((day) => evaluateHeldOut(ensemblesByFold, day));
+  return { history, ensemblesByFold, outcomesByDay };
 }
 
 /** Adds a finished day to the statistics and the calibration of `result`, without refitting its ensembles. */
-export function appendDay({ history, ensembles, outcomesByDay }: TrainingResult, day: ServiceDay): TrainingResult {
-  const outcomes = evaluateHeldOut(ensembles, createExampleDay(day, history));
+export function appendDay(
+  { history, ensemblesByFold, outcomesByDay }: TrainingResult,
+  day: ServiceDay,
+): TrainingResult {
+  const outcomes = evaluateHeldOut(ensemblesByFold, createExampleDay(day, history));
   return {
     history: [...history, day],
-    ensembles,
+    ensemblesByFold,
     outcomesByDay: [...outcomesByDay, outcomes].slice(-CALIBRATION_DAYS),
   };
 }
 
 /** The model for the given `weekdays` after the end of the history. */
-export function buildModel({ history, ensembles, outcomesByDay }: TrainingResult, weekdays = ALL_WEEKDAYS): Model {
+export function buildModel(
+  { history, ensemblesByFold, outcomesByDay }: TrainingResult,
+  weekdays = ALL_WEEKDAYS,
+): Model {
   return {
-    ensembles,
+    ensemblesByFold,
     rangeScales: aggregateBy(
       outcomesByDay.flat(),
       ({ routeId, horizonMin }) => getCalibrationKey(routeId, horizonMin),
