@@ -43,6 +43,11 @@ describe('image age', () => {
     expect(getOpacity(FRESH_TILE)).toBeLessThan(0.5);
   });
 
+  test('an image from a previous day shows its age, not its time of day', async () => {
+    await openCameras({ now: '2027-01-15T12:00:00-08:00' });
+    expect(getTile(FRESH_TILE).getByText(/Taken 3\sdays ago/)).toBeOnTheScreen();
+  });
+
   test('an image with no takenAt says that its time is unknown', async () => {
     await openCameras();
     expect(getTile(UNDATED_TILE).getByText('Time taken unknown')).toBeOnTheScreen();

@@ -19,9 +19,8 @@ interface Props {
 /** Fills its parent. A stale image is dimmed and badged. */
 export function CameraImage({ image, label, contentFit }: Props) {
   const { t } = useI18n();
-  const isDimmed = image.staleAge !== null;
   return (
-    <View style={[StyleSheet.absoluteFill, isDimmed && styles.backdrop]}>
+    <View style={[StyleSheet.absoluteFill, image.isStale && styles.backdrop]}>
       {image.url !== null && (
         <Image
           source={image.url}
@@ -32,13 +31,12 @@ export function CameraImage({ image, label, contentFit }: Props) {
           cachePolicy="memory"
           onLoad={image.handleLoad}
           onError={image.handleError}
-          style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
+          style={[StyleSheet.absoluteFill, image.isStale && styles.dimmed]}
         />
       )}
-      {image.staleAge !== null && (
-        <Row wrap gap="xs" style={styles.badges}>
+      {image.isStale && (
+        <Row style={styles.badges}>
           <Badge tone="warning" icon="history" label={t('cameras.stale')} />
-          <Badge label={image.staleAge} />
         </Row>
       )}
     </View>

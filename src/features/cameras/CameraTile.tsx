@@ -30,8 +30,7 @@ export function CameraTile({ camera, isVisible, now, onOpen }: Props) {
     terminalById(camera.terminalId).name,
     camera.title,
     image.caption,
-    image.staleAge && t('cameras.stale'),
-    image.staleAge,
+    image.isStale && t('cameras.stale'),
     image.hasError && t('common.retry'),
   );
 

@@ -1,7 +1,11 @@
-import { type Camera, isStale } from '@dockward/core';
+import { type Camera, isStale, minutesBetween } from '@dockward/core';
 import { useState } from 'react';
 
 import { useI18n } from '../../hooks/useI18n';
+import type { I18n } from '../../i18n/i18n';
+
+/** Past this age a time of day could be mistaken for today's, so the caption gives the age. */
+const MAX_CLOCK_CAPTION_AGE_MIN = 6 * 60;
 
 export interface CameraImageState {
   /** Null until the camera has been visible. */
@@ -9,16 +13,22 @@ export interface CameraImageState {
   hasError: boolean;
   /** "Taken at 4:45 PM", or why there is no such time. */
   caption: string;
-  /** "6 min ago" for a stale image, otherwise null. */
-  staleAge: string | null;
+  isStale: boolean;
   handleLoad(): void;
   handleError(): void;
   retry(): void;
 }
 
+function formatTakenAt(takenAt: string | null, now: Date, { t, formatTime, formatAge }: I18n): string {
+  if (takenAt === null) return t('cameras.timeUnknown');
+  return minutesBetween(takenAt, now) > MAX_CLOCK_CAPTION_AGE_MIN
+    ? t('cameras.takenAgo', { age: formatAge(takenAt, now) })
+    : t('cameras.takenAt', { time: formatTime(takenAt) });
+}
+
 /** Follows `camera.imageUrl` only while `isVisible`. The caption describes the image on screen, not one still loading. */
 export function useCameraImage(camera: Camera, isVisible: boolean, now: Date): CameraImageState {
-  const { t, formatTime, formatAge } = useI18n();
+  const i18n = useI18n();
   const [loadedCamera, setLoadedCamera] = useState<Camera | null>(null);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
 
@@ -28,12 +38,11 @@ export function useCameraImage(camera: Camera, isVisible: boolean, now: Date): C
   const hasError = failedUrl === camera.imageUrl;
 
   const { takenAt } = displayedCamera;
-  const timeCaption = takenAt ? t('cameras.takenAt', { time: formatTime(takenAt) }) : t('cameras.timeUnknown');
   return {
     url,
     hasError,
-    caption: hasError ? t('cameras.imageError') : timeCaption,
-    staleAge: !hasError && takenAt && isStale(takenAt, now) ? formatAge(takenAt, now) : null,
+    caption: hasError ? i18n.t('cameras.imageError') : formatTakenAt(takenAt, now, i18n),
+    isStale: !hasError && takenAt !== null && isStale(takenAt, now),
     handleLoad: () => setLoadedCamera(requestedCamera),
     handleError: () => setFailedUrl(url),
     retry: () => setFailedUrl(null),

@@ -4,6 +4,7 @@ export const cameras = {
   atTerminal: 'Cameras at %{terminal}',
   open: 'Open cameras',
   takenAt: 'Taken at %{time}',
+  takenAgo: 'Taken %{age}',
   timeUnknown: 'Time taken unknown',
   stale: 'Stale',
   imageError: 'Image unavailable',

@@ -6,6 +6,7 @@ export const cameras: typeof english = {
   atTerminal: 'Cámaras en %{terminal}',
   open: 'Abrir cámaras',
   takenAt: 'Tomada: %{time}',
+  takenAgo: 'Tomada %{age}',
   timeUnknown: 'Hora desconocida',
   stale: 'Antigua',
   imageError: 'Imagen no disponible',
