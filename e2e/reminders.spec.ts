@@ -129,7 +129,8 @@ test.describe('with no push channel', () => {
 
   test('a change is mirrored on reopening, and "Time to leave" then fires offline', async ({ page, startApp }) => {
     const app = await startWithReminder(page, startApp, RELEASE_OPTIONS);
-    await page.goto('about:blank');
+    // Leaving the page closes the app.
+    await page.goto(`${app.url}/health`);
     app.server.driveTimes.extraMin = 8;
     await app.advanceTime(2);
 

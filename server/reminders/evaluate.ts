@@ -5,6 +5,8 @@ import {
   type DeviceUsage,
   epochMs,
   evaluateTrip,
+  evaluateUnknownSailing,
+  findOldestStaleTime,
   formatNotice,
   hasReminderEnded,
   isCancellationNotice,
@@ -17,7 +19,7 @@ import {
   shiftDate,
   type Travel,
   type TravelMode,
-  type TripEvaluation,
+  type TripEstimate,
 } from '@dockward/core';
 import { LRUCache } from 'lru-cache';
 
@@ -29,7 +31,7 @@ import type { SailingBoard } from '../sailings';
 export interface EvaluationTarget {
   device: DeviceRecord;
   reminder: ReminderRecord;
-  /** Null to use the reminder's last known travel time. */
+  /** Null when no lookup was made. */
   travel: Travel | null;
 }
 
@@ -79,6 +81,19 @@ function findNextSailingTime(board: SailingBoard, key: SailingKey, mode: TravelM
   return nextSailing?.scheduledDepart ?? null;
 }
 
+/** The time of the oldest input to the reminder's estimate, if that is stale at `now`. */
+export function findStaleTime(
+  board: SailingBoard,
+  { sailingId, mode }: ReminderRecord,
+  estimate: TripEstimate,
+  now: Date,
+): Date | null {
+  const sailing = board.getSailing(sailingId);
+  const day = sailing && board.getDay(sailing.routeId, serviceDate(sailing.scheduledDepart));
+  const countedAt = mode === 'drive' && !estimate.timeOnly ? sailing?.spacesUpdatedAt : null;
+  return findOldestStaleTime([estimate.lookupFailedAt, day?.sources.vessels.fetchedAt, countedAt], now);
+}
+
 export function createNotice(board: SailingBoard, reminder: ReminderRecord, event: NoticeEvent): NoticeRecord {
   const key = parseSailingId(reminder.sailingId);
   if (!key) throw new Error(`Reminder ${reminder.id} has an invalid sailingId: ${reminder.sailingId}`);
@@ -87,6 +102,7 @@ export function createNotice(board: SailingBoard, reminder: ReminderRecord, even
     language: reminder.language,
     hour12: reminder.hour12,
     zone: pacificZone(event.at),
+    staleSince: findStaleTime(board, reminder, event.estimate, event.at),
     nextSailingAt: isCancellationNotice(event.kind) ? findNextSailingTime(board, key, reminder.mode, event.at) : null,
   });
   return { reminderId: reminder.id, kind: event.kind, sequence: event.sequence, issuedAt: event.at, ...text };
@@ -97,9 +113,9 @@ export function computeTransition(board: SailingBoard, target: EvaluationTarget,
   const { device, reminder, travel } = target;
   const { mode, bufferMin, status } = reminder;
   const sailing = board.getSailing(reminder.sailingId);
-  const evaluation: TripEvaluation = sailing
+  const evaluation = sailing
     ? evaluateTrip(status.estimate, { sailing, mode, bufferMin }, travel, now)
-    : { estimate: status.estimate, sailingState: 'unknown' };
+    : evaluateUnknownSailing(status.estimate, now);
   return advanceReminder(reminder, evaluation, getDeviceUsage(device, reminder.id, now), now);
 }
 

@@ -21,9 +21,10 @@ const RETENTION_HOURS = 96;
 export function createReminders(base: Base, sources: ReminderSources, push?: PushChannel): Subject {
   const context: ReminderContext = { ...base, ...sources, db: base.db.withTables<ReminderTables>() };
   const outbox = push && createOutbox(context, push);
+  const shutdown = new AbortController();
 
   const jobs: Job[] = [
-    { name: 'reminderSweep', everyMs: SWEEP_INTERVAL_MS, run: () => sweepReminders(context) },
+    { name: 'reminderSweep', everyMs: SWEEP_INTERVAL_MS, run: () => sweepReminders(context, shutdown.signal) },
     { name: 'reminderDue', everyMs: POLL_INTERVAL_MS, run: () => processDueReminders(context) },
     {
       name: 'reminderCleanup',
@@ -33,5 +34,13 @@ export function createReminders(base: Base, sources: ReminderSources, push?: Pus
   ];
   if (outbox) jobs.push({ name: 'reminderPush', everyMs: POLL_INTERVAL_MS, run: outbox.sendPending });
 
-  return { jobs, routes: (api) => registerReminderRoutes(api, context), close: outbox?.close };
+  return {
+    jobs,
+    routes(api) {
+      registerReminderRoutes(api, context);
+      // Shutdown waits for running jobs, and a sweep on a cold route cache can take minutes.
+      api.addHook('preClose', async () => shutdown.abort());
+    },
+    close: outbox?.close,
+  };
 }

@@ -1,7 +1,7 @@
 import { getLeaveEarlyDue, getTimeToLeaveDue, isNoticeRelevant, type Notice, type Reminder } from '@dockward/core';
 import { max } from 'date-fns/max';
 
-import { computeTransition, createNotice } from './evaluate';
+import { computeTransition, createNotice, findStaleTime } from './evaluate';
 import { compareNotices, type DeviceRecord, formatNoticeId, type NoticeRecord, type ReminderRecord } from './records';
 import { pacificIso } from '../pacific';
 import type { SailingBoard } from '../sailings';
@@ -39,6 +39,7 @@ export function serializeReminder(
 ): Reminder {
   const { status } = reminder;
   const { estimate } = status;
+  const staleSince = findStaleTime(board, reminder, estimate, now);
   const recordedNotices = notices
     .filter(({ reminderId }) => reminderId === reminder.id)
     .sort(compareNotices)
@@ -72,6 +73,7 @@ export function serializeReminder(
     percent: estimate.percent,
     timeOnly: estimate.timeOnly,
     obstacle: estimate.obstacle,
+    staleSince: staleSince && pacificIso(staleSince),
     notices: [...recordedNotices, ...upcomingNotices],
   };
 }

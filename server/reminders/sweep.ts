@@ -14,21 +14,24 @@ export const DEVICES_PER_BATCH = 250;
 /** After this many consecutive timeouts, the rest of a sweep skips that travel mode's lookups. */
 const MAX_CONSECUTIVE_TIMEOUTS = 3;
 
-/** Returns a lookup for one sweep. It resolves with null, never rejects, when the source fails or hangs. */
+const FAILED_LOOKUP: Travel = { kind: 'unknown' };
+
+/** Returns a lookup for one sweep. It never rejects, and resolves with null for a reminder that needs none. */
 function createTravelLookup(context: ReminderContext): (reminder: ReminderRecord) => Promise<Travel | null> {
   const timeoutCounts: Record<TravelMode, number> = { drive: 0, transit: 0 };
   return async ({ sailingId, mode, origin, transitOption }) => {
     const now = context.clock.now();
     const sailing = context.board.getSailing(sailingId);
-    if (!sailing || !origin || timeoutCounts[mode] >= MAX_CONSECUTIVE_TIMEOUTS) return null;
+    if (!sailing || !origin) return null;
     if (['cancelled', 'departed'].includes(sailingStatus(sailing, now))) return null;
+    if (timeoutCounts[mode] >= MAX_CONSECUTIVE_TIMEOUTS) return FAILED_LOOKUP;
 
     // A lookup can be synchronous and CPU-bound. Yielding lets due notices and requests run between lookups.
     await setImmediate();
-    const lookup = fetchTravel(context, sailing, { mode, origin, transitOption }, now).catch(() => null);
+    const lookup = fetchTravel(context, sailing, { mode, origin, transitOption }, now).catch(() => FAILED_LOOKUP);
     const travel = await waitWithTimeout(lookup, LOOKUP_TIMEOUT_MS);
     timeoutCounts[mode] = travel === TIMED_OUT ? timeoutCounts[mode] + 1 : 0;
-    return travel === TIMED_OUT ? null : travel;
+    return travel === TIMED_OUT ? FAILED_LOOKUP : travel;
   };
 }
 
@@ -43,7 +46,7 @@ function listOpenTargets(devices: DeviceRecord[]): EvaluationTarget[] {
 }
 
 /** Re-evaluates every open reminder on fresh travel times. Lookups happen before any lock is taken. */
-export async function sweepReminders(context: ReminderContext): Promise<void> {
+export async function sweepReminders(context: ReminderContext, shutdownSignal: AbortSignal): Promise<void> {
   const { db, board, clock } = context;
   const lookUpTravel = createTravelLookup(context);
 
@@ -62,6 +65,7 @@ export async function sweepReminders(context: ReminderContext): Promise<void> {
     // Keyed by the lookup's inputs, so that a reminder edited in the meantime does not get an outdated result.
     const travelByKey = new Map<string, Travel | null>();
     for (const reminder of await findReminders(db, deviceIds)) {
+      if (shutdownSignal.aborted) return;
       travelByKey.set(getLookupKey(reminder), await lookUpTravel(reminder));
     }
 

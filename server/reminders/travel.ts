@@ -1,4 +1,4 @@
-import { arrivalDeadline, type Point, type Sailing, type Travel } from '@dockward/core';
+import { arrivalDeadline, type Point, Refusal, type Sailing, type Travel } from '@dockward/core';
 import { max } from 'date-fns/max';
 
 import type { ReminderSettings, ReminderSources } from './records';
@@ -21,12 +21,15 @@ export async function fetchTravel(
   now: Date,
 ): Promise<Travel> {
   if (mode === 'transit') {
-    const { options } = await transit.findOptions(
+    const { options, expired } = await transit.findOptions(
       origin,
       sailing.departTerminalId,
       arrivalDeadline(sailing, mode),
       now,
     );
+    if (options.length === 0 && expired.length > 0) {
+      throw new Refusal('timetable_expired', `The timetable has expired for: ${expired.join(', ')}.`);
+    }
     return { kind: 'transit', options, chosen: transitOption };
   }
   const outlookStart = max([now, serviceDayStart(serviceDate(sailing.scheduledDepart))]);

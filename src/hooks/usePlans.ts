@@ -1,6 +1,5 @@
 import {
-  type Instant,
-  isStale,
+  findOldestStaleTime,
   metresBetween,
   type Plan,
   planTrip,
@@ -45,11 +44,6 @@ export function resolveTravel(reply?: TravelReply, selected?: TransitOption, fal
   if (reply?.kind === 'transit') return { kind: 'transit', options: reply.options, chosen: selected ?? null };
   if (reply) return reply;
   return fallback ? { kind: 'cached', travelMin: fallback.travelMin, leaveBy: fallback.leaveBy } : { kind: 'unknown' };
-}
-
-function findOldestStaleTime(times: (Instant | null | undefined)[], now: Date): Date | null {
-  const staleTimesMs = times.flatMap((time) => (time && isStale(time, now) ? [new Date(time).getTime()] : []));
-  return staleTimesMs.length > 0 ? new Date(Math.min(...staleTimesMs)) : null;
 }
 
 /** Computes a plan for each of `sailings` from the current start point and travel mode, and polls the travel data. */

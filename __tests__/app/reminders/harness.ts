@@ -49,6 +49,7 @@ export function createReminder(fields = {}) {
     percent: 99,
     timeOnly: false,
     obstacle: null,
+    staleSince: null,
     notices: [createNotice('timeToLeave', 'upcoming', 65)],
     ...fields,
   };

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { delayed, inMinutes } from '../../../dev/fixtures/rows';
-import { administer } from '../../../dev/server/databases';
+import { aSailing, delayed, inMinutes } from '../../../dev/fixtures/rows';
+import { disconnectDatabase, reconnectDatabase } from '../../../dev/server/databaseOutage';
 import { LEASE_SEC } from '../../../server/reminders/outbox';
 import { DEVICES_PER_BATCH } from '../../../server/reminders/sweep';
 import {
@@ -65,17 +65,8 @@ describe('a server killed with SIGKILL', () => {
 });
 
 describe('the database', () => {
-  const dropConnections = () =>
-    administer(
-      `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${server.database.name}' and usename = current_user`,
-    );
-  const allowConnections = (allowed) =>
-    administer(`alter database ${server.database.name} allow_connections ${allowed}`);
-  async function stopDatabase() {
-    await allowConnections(false);
-    await dropConnections();
-  }
-  afterEach(() => allowConnections(true));
+  const stopDatabase = () => disconnectDatabase(server.database);
+  afterEach(() => reconnectDatabase(server.database));
 
   test('a connection dropped inside a sweep rolls the state change back, and the next sweep issues the notice', async () => {
     await server.armReminder();
@@ -99,7 +90,7 @@ describe('the database', () => {
     await server.advanceMinutes(66);
     expect(server.relay.sent).toEqual([]);
 
-    await allowConnections(true);
+    await reconnectDatabase(server.database);
     await server.advanceMinutes(SECOND);
     await server.advanceMinutes(2);
 
@@ -113,7 +104,7 @@ describe('the database', () => {
     await send.mock.results[0].value;
     await server.advanceMinutes(2);
 
-    await allowConnections(true);
+    await reconnectDatabase(server.database);
     await server.advanceMinutes(2);
 
     expect(send).toHaveBeenCalledTimes(1);
@@ -211,6 +202,20 @@ describe('a source', () => {
     expect(await server.getReminder()).toMatchObject({ state: 'changed', lastLeaveBy: inMinutes(70) });
   });
 
+  test('without drive times, the reminder is marked stale until they return', async () => {
+    server.setSailing(aSailing({ scheduledDepart: SAILING.scheduledDepart }));
+    await server.armReminder();
+    const getDriveTime = failDriveTimes();
+    await server.advanceMinutes(2);
+    await server.advanceMinutes(6);
+    expect((await server.getReminder()).staleSince).toBe(inMinutes(2));
+
+    getDriveTime.mockRestore();
+    await server.advanceMinutes(2);
+
+    expect((await server.getReminder()).staleSince).toBeNull();
+  });
+
   describe('that stalls a sweep', () => {
     /** Starts a sweep and blocks it in its first lookup. Returns a function that lets it finish. */
     async function startStalledSweep() {
@@ -240,6 +245,17 @@ describe('a source', () => {
 
       expect(server.getSentTitles()).toEqual(['Time to leave']);
       await finishSweep();
+    });
+
+    test('makes no further lookups once the server is closing', async () => {
+      await server.armReminder();
+      await server.armReminder({ sailingId: LATER_SAILINGS[0].id });
+      const finishSweep = await startStalledSweep();
+
+      await server.api.close();
+      await finishSweep();
+
+      expect(server.driveTimes.getDriveTime).toHaveBeenCalledTimes(1);
     });
 
     test('does not undo an edit made in the meantime', async () => {

@@ -20,7 +20,7 @@ describe('Time to leave', () => {
       {
         token: 'test-token',
         title: 'Time to leave',
-        body: '2:00\u00a0PM Bainbridge to Seattle: leave by 1:10\u00a0PM. 95% Likely.',
+        body: '2:00\u00a0PM Bainbridge to Seattle: leave by 1:10\u00a0PM. 95% Likely. Data from 12:00\u00a0PM.',
         data: { sailingId: SAILING.id, noticeId: `${id}:timeToLeave:1` },
       },
     ]);
@@ -175,6 +175,23 @@ describe('transit', () => {
     await server.advanceMinutes(2);
 
     expect(await server.getReminder()).toMatchObject({ state: 'changed', lastLeaveBy: inMinutes(50) });
+  });
+
+  test('does not report an expired timetable as a lost connection', async () => {
+    await server.armReminder({ mode: 'transit' });
+    server.transit.findOptions = async () => ({ options: [], expired: ['Kitsap Transit'] });
+
+    await server.advanceMinutes(2);
+
+    expect(await server.getReminder()).toMatchObject({ state: 'armed', obstacle: null });
+  });
+
+  test('drops the chosen option when the origin moves', async () => {
+    const { id } = (await server.armReminder({ mode: 'transit', transitOption: aBus(50, 70) })).json();
+
+    const response = await server.sendRequest('PATCH', `/reminders/${id}`, { originLat: 47.8, originLon: -122.6 });
+
+    expect(response.json()).toMatchObject({ transitOptionId: null, leaveBy: inMinutes(80) });
   });
 
   test('reports that no connection is left', async () => {

@@ -75,6 +75,8 @@ export const Reminder = z.object({
   percent: z.int(),
   timeOnly: z.boolean(),
   obstacle: TripObstacle.nullable(),
+  /** The time of the oldest input to `leaveBy` and `percent`, if that is no longer live. */
+  staleSince: IsoTime.nullable(),
   /** Ordered by `dueAt`. */
   notices: z.array(Notice),
 });

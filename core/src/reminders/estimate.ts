@@ -19,6 +19,8 @@ export interface TripEstimate {
   timeOnly: boolean;
   connection: Pick<TransitOption, 'mode' | 'line'> | null;
   obstacle: TripObstacle | null;
+  /** When travel lookups began to fail, or null if the latest one succeeded. */
+  lookupFailedAt: string | null;
 }
 
 export interface TripEvaluation {
@@ -50,19 +52,28 @@ export function createEstimate(trip: Pick<Trip, 'sailing' | 'mode'>, plan: Plann
     timeOnly: plan.timeOnly,
     connection: connection && { mode: connection.mode, line: connection.line },
     obstacle: null,
+    lookupFailedAt: null,
   };
 }
 
-/** Runs `planTrip` again for a reminder. When `travel` is null, the travel time in `previous` is used. */
+/**
+ * Runs `planTrip` again for a reminder. `lookup` is null when none was made, and of kind `unknown` when it failed.
+ * In both cases the travel time in `previous` is used.
+ */
 export function evaluateTrip(
   previous: TripEstimate,
   trip: Omit<Trip, 'travel'>,
-  travel: Travel | null,
+  lookup: Travel | null,
   now: Date,
 ): TripEvaluation {
+  const travel = lookup?.kind === 'unknown' ? null : lookup;
+  let { lookupFailedAt } = previous;
+  if (travel) lookupFailedAt = null;
+  else if (lookup) lookupFailedAt ??= now.toISOString();
+
   const cachedTravel: Travel = { kind: 'cached', travelMin: previous.travelMin, leaveBy: previous.leaveBy };
   const plan = planTrip({ ...trip, travel: travel ?? cachedTravel }, now);
-  const lastKnown = { ...previous, ...getSailingFields(trip) };
+  const lastKnown = { ...previous, ...getSailingFields(trip), lookupFailedAt };
 
   // A cancelled sailing loses its delay, but the rider still expects it at the delayed time.
   if (plan.state === 'cancelled') return { estimate: previous, sailingState: 'cancelled' };
@@ -75,7 +86,7 @@ export function evaluateTrip(
     return { estimate: lastKnown, sailingState: 'running' };
   }
 
-  const estimate = createEstimate(trip, plan);
+  const estimate = { ...createEstimate(trip, plan), lookupFailedAt };
   if (!travel) {
     // Cached travel has neither the traffic outlook nor the earlier connections that these fields came from.
     estimate.connection = previous.connection;
@@ -83,4 +94,10 @@ export function evaluateTrip(
     if (isLeaveEarlyAhead && estimate.leaveBy === previous.leaveBy) estimate.leaveEarly = previous.leaveEarly;
   }
   return { estimate, sailingState: 'running' };
+}
+
+/** Keeps the last known estimate while the board does not have the sailing. */
+export function evaluateUnknownSailing(previous: TripEstimate, now: Date): TripEvaluation {
+  const lookupFailedAt = previous.lookupFailedAt ?? now.toISOString();
+  return { estimate: { ...previous, lookupFailedAt }, sailingState: 'unknown' };
 }

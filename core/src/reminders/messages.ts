@@ -23,6 +23,7 @@ export interface NoticeMessages {
   driveTime(minutes: number): string;
   bands: Record<Band, string>;
   timeOnly: string;
+  dataTime(time: string): string;
   obstacles: Record<TripObstacle, string>;
   cancelled: string;
   restored: string;
@@ -65,6 +66,7 @@ const english: NoticeMessages = {
   driveTime: (minutes) => `The drive is now ${minutes} min`,
   bands: { likely: 'Likely', tight: 'Tight', unlikely: 'Unlikely' },
   timeOnly: 'time odds only',
+  dataTime: (time) => `Data from ${time}`,
   obstacles: { noConnection: 'no connection gets you there in time', noCars: 'this sailing no longer takes cars' },
   cancelled: 'cancelled',
   restored: 'The cancellation was withdrawn',
@@ -112,6 +114,7 @@ const spanish: NoticeMessages = {
   driveTime: (minutes) => `El trayecto ahora dura ${minutes} min`,
   bands: { likely: 'Probable', tight: 'Justo', unlikely: 'Difícil' },
   timeOnly: 'solo cuenta el tiempo',
+  dataTime: (time) => `Datos de ${addSpanishArticle(time)}`,
   obstacles: { noConnection: 'ninguna conexión llega a tiempo', noCars: 'esta salida ya no lleva autos' },
   cancelled: 'cancelada',
   restored: 'Se retiró la cancelación',

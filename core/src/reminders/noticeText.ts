@@ -13,6 +13,8 @@ export interface NoticeContext {
   zone: Zone;
   /** Scheduled time of the next usable sailing that day. Only cancellation notices read it. */
   nextSailingAt: Instant | null;
+  /** The time of the oldest input to the odds, if that is no longer live. */
+  staleSince: Instant | null;
 }
 
 interface Formatter {
@@ -73,7 +75,7 @@ function formatTripSentences(event: NoticeEvent, formatter: Formatter): string[]
 
 /** Formats a notice for a lock screen: the sailing, when to leave, what changed and the odds. */
 export function formatNotice(event: NoticeEvent, context: NoticeContext): { title: string; body: string } {
-  const { direction, language, hour12, zone, nextSailingAt } = context;
+  const { direction, language, hour12, zone, nextSailingAt, staleSince } = context;
   const messages = NOTICE_MESSAGES[language];
   const formatTime = (time: Instant) => clockText(time, offsetAt(zone, time), hour12);
 
@@ -85,5 +87,6 @@ export function formatNotice(event: NoticeEvent, context: NoticeContext): { titl
   const sentences = isCancellationNotice(event.kind)
     ? [messages.cancelled, nextSailingAt ? messages.nextSailing(formatTime(nextSailingAt)) : messages.noNextSailing]
     : formatTripSentences(event, { messages, formatTime });
+  if (staleSince && !isCancellationNotice(event.kind)) sentences.push(messages.dataTime(formatTime(staleSince)));
   return { title: messages.titles[event.kind], body: `${sailing}: ${sentences.join('. ')}.` };
 }

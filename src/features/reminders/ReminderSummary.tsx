@@ -1,4 +1,4 @@
-import { bandOf, isLiveState, isStale, type Reminder, type ReminderState } from '@dockward/core';
+import { bandOf, findOldestStaleTime, isLiveState, type Reminder, type ReminderState } from '@dockward/core';
 import { StyleSheet } from 'react-native';
 
 import { getSailingKey } from './reminderFields';
@@ -57,7 +57,7 @@ export function ReminderSummary({ reminder, now, onPress }: { reminder: Reminder
   const { state } = reminder;
   const stateLabel = t(`reminders.states.${state}`);
   const isLive = isLiveState(state);
-  const staleSince = fetchedAt !== null && isStale(new Date(fetchedAt), now) ? new Date(fetchedAt) : null;
+  const staleSince = findOldestStaleTime([reminder.staleSince, fetchedAt === null ? null : new Date(fetchedAt)], now);
   const notes = isLive ? listNotes(i18n, reminder, staleSince, now) : [];
 
   const leaveBy = new Date(reminder.leaveBy);

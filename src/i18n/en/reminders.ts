@@ -9,7 +9,7 @@ export const reminders = {
   openSailing: 'Open sailing',
   findAnother: 'Find another boat',
   lead: 'Lead time',
-  leadShort: '%{minutes}\u00a0min lead',
+  leadShort: '%{minutes}\u00a0min\u00a0lead',
   boat: '%{time} boat',
   alertAt: 'Alert at %{time}',
   alertSent: 'Alert sent',

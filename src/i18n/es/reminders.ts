@@ -11,7 +11,7 @@ export const reminders: typeof english = {
   openSailing: 'Ver la salida',
   findAnother: 'Buscar otro barco',
   lead: 'Anticipación',
-  leadShort: '%{minutes}\u00a0min antes',
+  leadShort: '%{minutes}\u00a0min\u00a0antes',
   boat: 'Barco de %{time}',
   alertAt: 'Alerta: %{time}',
   alertSent: 'Alerta enviada',
