@@ -11,6 +11,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/app/**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.(pmtiles|pbf)$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  // MapLibre's native component specifications ship as TypeScript.
+  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
+    (pattern) => `${pattern}(?!@maplibre/)`,
+  ),
   setupFiles: ['<rootDir>/__tests__/support/nativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/seed.ts'],
 });

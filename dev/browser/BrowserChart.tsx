@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import * as maplibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { type ChartAssets, loadChartAssets } from './loadChartAssets';
+import { type ChartAssets, getChartAssets } from './chartAssetCache';
 import { HIT_SLOP } from '../../src/map/constants';
 import { clampToChart, clampZoom } from '../../src/map/geometry';
 import type { CameraTarget, ChartViewProps } from '../../src/services/chart';
@@ -27,7 +27,7 @@ export function BrowserChart(props: ChartViewProps) {
   const [assets, setAssets] = useState<ChartAssets>();
   const [loadedMap, setLoadedMap] = useState<maplibre.Map>();
 
-  const loadAssets = useEffectEvent(() => loadChartAssets().then(setAssets, onError));
+  const loadAssets = useEffectEvent(() => getChartAssets().then(setAssets, onError));
   useEffect(() => {
     void loadAssets();
   }, []);

@@ -8,6 +8,7 @@ const COLORS = {
   blue: '#1478d4',
   lightBlue: '#4d9fe6',
   amber: '#ffb224',
+  slate: '#64788c',
   grey: '#aab6c2',
 };
 
@@ -17,6 +18,7 @@ const PATHS = {
   deckhouse: 'M24 15.500Q27 18.5 27 22V31.500H21V22Q21 18.5 24 15.500Z',
   wake: 'M19.5 40.5 18 45M24 40.500V46M28.5 40.5 30 45',
   stripes: 'M20.5 20.5 24 17.5 27.5 20.500M20.5 26.25 24 23.25 27.5 26.250M20.5 32 24 29 27.5 32',
+  dots: 'M24 18.5v0M24 24.5v0M24 30.5v0',
   cross: 'M20.75 21.5 27.25 29.500M27.25 21.5 20.75 29.5',
 };
 
@@ -48,7 +50,7 @@ export function buildHullFiles(): Record<string, Uint8Array> {
     docked: drawDocked(onTimeHull),
     'docked-late': drawDocked(lateHull),
     'out-of-service': `<g transform="translate(6 7.5) scale(.75)">${drawHull(COLORS.grey)}${drawStroke(PATHS.cross, COLORS.navy, 2.2)}</g>`,
-    stale: drawHull(COLORS.white, '3 2.2'),
+    stale: drawHull(COLORS.slate, '3 2.2') + drawStroke(PATHS.dots, COLORS.white, 3.4),
   };
   return Object.fromEntries(
     Object.entries(drawings).map(([name, drawing]) => {

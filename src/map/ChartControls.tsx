@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { toLngLat } from './geometry';
 import type { CameraController } from './useCamera';
@@ -6,17 +6,21 @@ import { useRiderPosition } from './useRiderPosition';
 import { useI18n } from '../hooks/useI18n';
 import { spacing } from '../theme/tokens';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 
 const RIDER_ZOOM = 12;
+
+/** In a shorter window the buttons form a row. */
+const MIN_HEIGHT_FOR_COLUMN = 500;
 
 /** Zoom buttons, and a button that centres the chart on the rider when their position is known. */
 export function ChartControls({ camera }: { camera: CameraController }) {
   const { t } = useI18n();
   const riderPosition = useRiderPosition();
+  const { height, fontScale } = useWindowDimensions();
+  const flexDirection = height / fontScale >= MIN_HEIGHT_FOR_COLUMN ? 'column' : 'row';
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, { flexDirection }]}>
       {riderPosition && (
         <Card flush>
           <IconButton
@@ -26,9 +30,8 @@ export function ChartControls({ camera }: { camera: CameraController }) {
           />
         </Card>
       )}
-      <Card flush>
+      <Card flush style={{ flexDirection }}>
         <IconButton icon="add" color="text" label={t('fleet.chart.zoomIn')} onPress={() => camera.zoomBy(1)} />
-        <Divider />
         <IconButton icon="remove" color="text" label={t('fleet.chart.zoomOut')} onPress={() => camera.zoomBy(-1)} />
       </Card>
     </View>

@@ -15,6 +15,7 @@ import { CAMERA_ZOOM, CHART_BOUNDS, HIT_SLOP } from './constants';
 import { resolveAssetUrls } from './resolveAssetUrls';
 import type { ChartViewProps } from '../services/chart';
 
+const STYLE_IMAGES = Object.fromEntries(Object.entries(HULL_IMAGES).map(([name, source]) => [name, { source }]));
 const HITBOX = { top: HIT_SLOP, right: HIT_SLOP, bottom: HIT_SLOP, left: HIT_SLOP };
 
 /** The `ChartView` of the phone app. */
@@ -66,7 +67,7 @@ export function NativeChart(props: ChartViewProps) {
         maxZoom={CAMERA_ZOOM.max}
         maxBounds={CHART_BOUNDS}
       />
-      <Images images={HULL_IMAGES} />
+      <Images images={STYLE_IMAGES} />
       {overlays.map(({ id, data, layers, isPressable }) => (
         <GeoJSONSource
           key={id}

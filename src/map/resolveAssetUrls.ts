@@ -14,7 +14,7 @@ async function getLocalUri(assetId: number): Promise<string> {
 
 /** Copies the glyph files into one directory and returns its URI. A URL template cannot address hashed asset names. */
 async function copyGlyphFiles(): Promise<string> {
-  const directory = new Directory(Paths.cache, 'chart-glyphs');
+  const directory = new Directory(Paths.cache, 'chart-glyphs/');
   directory.create({ idempotent: true });
   for (const [fontName, assetId] of Object.entries(GLYPH_FILES)) {
     const destination = new File(directory, `${fontName}-${GLYPH_RANGE.start}-${GLYPH_RANGE.end}.pbf`);
@@ -30,6 +30,6 @@ async function copyGlyphFiles(): Promise<string> {
  */
 export async function resolveAssetUrls(): Promise<ChartAssetUrls> {
   const [archiveUri, glyphDirectoryUri] = await Promise.all([getLocalUri(TILE_ARCHIVE), copyGlyphFiles()]);
-  // Concatenated, because a path join would percent-encode the braces. A directory's URI ends with a slash.
+  // Concatenated, because a path join would percent-encode the braces.
   return { tiles: `pmtiles://${archiveUri}`, glyphs: `${glyphDirectoryUri}{fontstack}-{range}.pbf` };
 }

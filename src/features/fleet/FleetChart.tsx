@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RouteFilterChips } from './RouteFilterChips';
@@ -40,21 +40,28 @@ export function FleetChart({ map, children }: PropsWithChildren<{ map: LiveMap }
       onPress={map.handleChartPress}
     >
       <View style={[styles.top, { paddingTop: top }]}>
-        <View>
-          <OfflineBanner asOf={feed.data?.source.fetchedAt ?? undefined} />
-        </View>
-        <RouteFilterChips value={filter} onChange={map.applyFilter} />
-        <View style={styles.error}>
-          <PanelError title={i18n.t('fleet.unavailable')} feed={feed} />
-        </View>
+        {feed.data && <OfflineBanner asOf={feed.data.source.fetchedAt ?? feed.data.asOf} />}
       </View>
+      <RouteFilterChips value={filter} onChange={map.applyFilter} />
+      {feed.errorCode && (
+        <ScrollView alwaysBounceVertical={false} style={styles.error}>
+          <PanelError title={i18n.t('fleet.unavailable')} feed={feed} />
+        </ScrollView>
+      )}
       <View style={styles.bottom}>{children}</View>
     </Chart>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { gap: spacing.sm, pointerEvents: 'box-none' },
-  error: { marginHorizontal: spacing.md },
-  bottom: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
+  top: { marginBottom: spacing.sm },
+  error: { flexGrow: 0, marginTop: spacing.sm, marginHorizontal: spacing.md },
+  bottom: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
 });

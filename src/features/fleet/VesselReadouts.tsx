@@ -1,4 +1,5 @@
 import { isStale, minutesBetween, type Vessel } from '@dockward/core';
+import { useWindowDimensions } from 'react-native';
 
 import { getEta, isLate, isTracked } from './vesselState';
 import { useI18n } from '../../hooks/useI18n';
@@ -7,9 +8,13 @@ import { ReadoutRow } from '../../ui/ReadoutRow';
 
 const NO_VALUE = '—';
 
+/** A narrower window fits two readouts: speed, and the departure at the dock or the ETA under way. */
+const MIN_WIDTH_FOR_ALL = 360;
+
 /** Speed, departure and ETA. A value that is not current is left blank. */
 export function VesselReadouts({ vessel, now }: { vessel: Vessel; now: Date }) {
   const { t, formatTime, formatDuration } = useI18n();
+  const hasRoomForAll = useWindowDimensions().width >= MIN_WIDTH_FOR_ALL;
   const eta = getEta(vessel, now);
   const scheduledDepart = isTracked(vessel, now) ? vessel.scheduledDepart : null;
   const leftDock = isTracked(vessel, now) && !vessel.atDock ? vessel.leftDock : null;
@@ -27,17 +32,21 @@ export function VesselReadouts({ vessel, now }: { vessel: Vessel; now: Date }) {
         value={isStale(vessel.updatedAt, now) ? NO_VALUE : vessel.speedKn.toFixed(1)}
         detail={t('fleet.card.knots')}
       />
-      <Readout
-        label={t('fleet.card.departure')}
-        value={departure ? formatTime(departure) : NO_VALUE}
-        detail={departure ? t(leftDock ? 'fleet.card.leftDock' : 'fleet.card.scheduled') : undefined}
-      />
-      <Readout
-        label={t('fleet.card.eta')}
-        value={eta ? formatTime(eta) : NO_VALUE}
-        detail={eta ? formatCountdown(eta) : undefined}
-        color={eta && isLate(vessel, now) ? 'warning' : undefined}
-      />
+      {(hasRoomForAll || vessel.atDock) && (
+        <Readout
+          label={t('fleet.card.departure')}
+          value={departure ? formatTime(departure) : NO_VALUE}
+          detail={departure ? t(leftDock ? 'fleet.card.leftDock' : 'fleet.card.scheduled') : undefined}
+        />
+      )}
+      {(hasRoomForAll || !vessel.atDock) && (
+        <Readout
+          label={t('fleet.card.eta')}
+          value={eta ? formatTime(eta) : NO_VALUE}
+          detail={eta ? formatCountdown(eta) : undefined}
+          color={eta && isLate(vessel, now) ? 'warning' : undefined}
+        />
+      )}
     </ReadoutRow>
   );
 }

@@ -13,18 +13,18 @@ import { showToast } from '../../store/toast';
 export function useVesselParam({ feed, now, focusVessel, clearSelection }: LiveMap): void {
   const navigation = useNavigation<NavigationProp<TabParams, 'Map'>>();
   const { params } = useRoute<RouteProp<TabParams, 'Map'>>();
-  const isResponseCurrent = feed.data !== undefined && !isStale(feed.data.asOf, now);
+  const responseTime = feed.data?.asOf;
 
   const applyParam = useEffectEvent((vesselId: number) => {
     const vessel = feed.data?.vessels.find(({ id }) => id === vesselId);
     if (vessel) focusVessel(vessel);
     else clearSelection();
-    if (!isResponseCurrent) return;
+    if (!responseTime || isStale(responseTime, now)) return;
     if (!vessel) showToast({ key: 'fleet.vesselNotFound', tone: 'danger' });
     navigation.setParams({ vesselId: undefined });
   });
 
   useEffect(() => {
     if (params?.vesselId !== undefined) applyParam(params.vesselId);
-  }, [params, isResponseCurrent]);
+  }, [params, responseTime]);
 }
