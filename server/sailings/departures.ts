@@ -29,12 +29,15 @@ export function listTrackedSailings(
 ): (TimetableEntry & TrackedSailing)[] {
   const effects = listRouteEffects(state, routeId);
   const entries = state.timetables.get(getDayKey(routeId, date))?.entries ?? [];
-  return entries.map((entry) => {
+  const sailings = entries.map((entry) => {
     const departure = state.departures.get(entry.id) ?? INITIAL_DEPARTURE_STATE;
     const isRemoved = entry.missingCount >= MISSING_COUNT_LIMIT && !departure.leftDock;
     const isFlagged = state.spaces.get(entry.id)?.cancelled ?? false;
-    return { state: departure, cancelled: isRemoved || isFlagged || isCancelledByBulletin(entry, effects), ...entry };
+    return { state: departure, cancelled: isRemoved || isFlagged, ...entry };
   });
+  return sailings.map((sailing) =>
+    isCancelledByBulletin(sailing, sailings, effects) ? { ...sailing, cancelled: true } : sailing,
+  );
 }
 
 /** Stores one poll's positions, and updates the departure states from them. */

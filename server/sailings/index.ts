@@ -60,11 +60,20 @@ export async function createSailings(
     bulletins: sources.bulletins.status(),
   });
 
+  const addOptionalForecasts: AddForecasts = (sailings, vessels, now) => {
+    try {
+      return addForecasts(sailings, vessels, now);
+    } catch (error) {
+      log.warn({ reason: String(error) }, 'Forecasting failed; sailings are served without forecasts');
+      return sailings;
+    }
+  };
+
   function getSnapshot(): Snapshot {
     snapshot ??= createSnapshot(
       state,
       { ...getLiveStatuses(), getTimetableStatus: timetables.getStatus },
-      addForecasts,
+      addOptionalForecasts,
       clock.now(),
     );
     return snapshot;

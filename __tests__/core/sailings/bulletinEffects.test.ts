@@ -1,7 +1,16 @@
 import { findBulletinDelay, findPostedWaitMin, isCancelledByBulletin, listBulletinEffects } from '@dockward/core';
 import fc from 'fast-check';
 
-import { BAINBRIDGE, BREMERTON, buildTrackedSailing, SEATTLE, toTime } from '../../support/tracking';
+import {
+  BAINBRIDGE,
+  BREMERTON,
+  buildTrackedSailing,
+  FAUNTLEROY,
+  SEATTLE,
+  SOUTHWORTH,
+  toTime,
+  VASHON,
+} from '../../support/tracking';
 
 const SECOND_VESSEL = { vesselId: 37, vesselName: 'Wenatchee', vesselPosition: 2 };
 
@@ -89,7 +98,8 @@ describe('sailings are cancelled', () => {
   };
   const REINSTATED = { ...CANCELLED, kind: 'reinstated', published: 5 };
 
-  const isCancelled = (...effects) => isCancelledByBulletin(buildSailing(30), publishEffects(...effects));
+  const isCancelled = (...effects) =>
+    isCancelledByBulletin(buildSailing(30), [buildSailing(30)], publishEffects(...effects));
 
   test.each([
     ['the named departure', [CANCELLED], true],
@@ -102,6 +112,16 @@ describe('sailings are cancelled', () => {
     ['a withdrawn reversal', [CANCELLED, { ...REINSTATED, withdrawn: 10 }], false],
   ])('%s', (_description, effects, expected) => {
     expect(isCancelled(...effects)).toBe(expected);
+  });
+
+  test.each([
+    ['the same vessel', {}, true],
+    ['another vessel', SECOND_VESSEL, false],
+  ])('a second destination served by %s at the same time', (_description, vessel, expected) => {
+    const rows = [buildTrackedSailing(VASHON, FAUNTLEROY, 30), buildTrackedSailing(VASHON, SOUTHWORTH, 30, vessel)];
+    const effects = publishEffects({ ...CANCELLED, departTerminalId: VASHON, arriveTerminalId: FAUNTLEROY });
+
+    expect(isCancelledByBulletin(rows[1], rows, effects)).toBe(expected);
   });
 
   test('the newest bulletin decides, in whatever order the feed lists them', () => {

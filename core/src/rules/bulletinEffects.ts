@@ -1,4 +1,5 @@
 import { MIN_DELAY_MIN } from './delay';
+import { isSameDeparture } from './vesselMatch';
 import type { TrackedSailing } from '../model/tracking';
 import { minutesBetween } from '../time';
 
@@ -34,8 +35,6 @@ interface Publication {
 
 export type PublishedEffect = BulletinEffect & Publication;
 
-type ScheduledSailing = Pick<TrackedSailing, 'departTerminalId' | 'arriveTerminalId' | 'scheduledDepart'>;
-
 /** The effects of one route's bulletins in order of precedence: of two about the same subject, the last applies. */
 export function listBulletinEffects(
   bulletins: readonly (Publication & { effects: BulletinEffect[] })[],
@@ -49,11 +48,7 @@ export function listBulletinEffects(
     );
 }
 
-function servesTerminals(
-  sailing: ScheduledSailing,
-  departTerminalId: number,
-  arriveTerminalId: number | null,
-): boolean {
+function servesTerminals(sailing: TrackedSailing, departTerminalId: number, arriveTerminalId: number | null): boolean {
   return (
     sailing.departTerminalId === departTerminalId &&
     (arriveTerminalId === null || sailing.arriveTerminalId === arriveTerminalId)
@@ -66,13 +61,20 @@ function isOperatedBy(sailing: TrackedSailing, { name, position }: NamedBoat): b
   return position === null || sailing.vesselPosition === position;
 }
 
-/** A cancellation outlasts the withdrawal of its bulletin: only a reversal ends it. */
-export function isCancelledByBulletin(sailing: ScheduledSailing, effects: readonly PublishedEffect[]): boolean {
+/** A cancellation covers every destination of its departure. Only a reversal ends it, not a withdrawal. */
+export function isCancelledByBulletin(
+  sailing: TrackedSailing,
+  routeSailings: readonly TrackedSailing[],
+  effects: readonly PublishedEffect[],
+): boolean {
   const latest = effects.findLast(
     (effect) =>
       (effect.kind === 'cancelled' || effect.kind === 'reinstated') &&
       effect.scheduledDepart.getTime() === sailing.scheduledDepart.getTime() &&
-      servesTerminals(sailing, effect.departTerminalId, effect.arriveTerminalId),
+      routeSailings.some(
+        (row) =>
+          isSameDeparture(row, sailing) && servesTerminals(row, effect.departTerminalId, effect.arriveTerminalId),
+      ),
   );
   return latest?.kind === 'cancelled';
 }
@@ -104,7 +106,7 @@ export function findBulletinDelay(
 }
 
 /** The posted wait for drivers that applies to `sailing`, or 0. */
-export function findPostedWaitMin(sailing: ScheduledSailing, effects: readonly PublishedEffect[], now: Date): number {
+export function findPostedWaitMin(sailing: TrackedSailing, effects: readonly PublishedEffect[], now: Date): number {
   const latest = effects
     .filter((effect) => effect.kind === 'wait')
     .findLast(({ terminalId, arriveTerminalId }) => servesTerminals(sailing, terminalId, arriveTerminalId));

@@ -13,6 +13,15 @@ function isSameRotation(a: TrackedSailing, b: TrackedSailing): boolean {
   return a.vesselId === b.vesselId && a.vesselPosition === b.vesselPosition;
 }
 
+/** Whether two rows are one vessel's departure, listed once for each destination that it serves. */
+export function isSameDeparture(a: TrackedSailing, b: TrackedSailing): boolean {
+  return (
+    a.departTerminalId === b.departTerminalId &&
+    a.scheduledDepart.getTime() === b.scheduledDepart.getTime() &&
+    isSameRotation(a, b)
+  );
+}
+
 /** The rows of the departure that `vessel` reports. */
 function findReportedSailings(vessel: VesselObservation, sailings: readonly TrackedSailing[]): TrackedSailing[] {
   const simultaneous = sailings.filter(
