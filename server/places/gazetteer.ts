@@ -40,16 +40,23 @@ function readChartTowns(): Entry[] {
     });
 }
 
-/** One entry for each name of `terminal`, all with the same label. */
-function createTerminalEntries({ name, shortName, entrance }: Terminal): Entry[] {
-  const entry = createEntry('terminal', `${name} Ferry Terminal`, '', entrance);
-  const searchNames = [entry.name, name, shortName, `${shortName} Ferry Terminal`, ...(TERMINAL_ALIASES[name] ?? [])];
-  return searchNames.map((searchName) => ({
-    ...entry,
-    nameKey: normalizeName(searchName),
-    localityKey: normalizeName(name),
-  }));
+/** Copies of `entry` that share its label and are each found by one name, optionally followed by `town`. */
+function createAliasEntries(entry: Entry, aliases: string[], town: string): Entry[] {
+  const localityKey = normalizeName(town);
+  return [entry.name, ...aliases].map((name) => ({ ...entry, nameKey: normalizeName(name), localityKey }));
 }
+
+function createTerminalEntries({ name, shortName, entrance }: Terminal): Entry[] {
+  const aliases = [name, shortName, `${shortName} Ferry Terminal`, ...(TERMINAL_ALIASES[name] ?? [])];
+  return createAliasEntries(createEntry('terminal', `${name} Ferry Terminal`, '', entrance), aliases, name);
+}
+
+/** Many visitors start here, and GNIS lists no airports. */
+const AIRPORT_ENTRIES = createAliasEntries(
+  createEntry('landmark', 'Sea-Tac Airport', '', { lat: 47.4435, lon: -122.3015 }),
+  ['SeaTac Airport', 'Seattle Airport', 'Seattle-Tacoma International Airport'],
+  'SeaTac',
+);
 
 const TOWNS = [
   ...Object.entries(TERMINAL_TOWNS).map(([name, point]) => createEntry('town', name, '', point)),
@@ -57,7 +64,11 @@ const TOWNS = [
 ];
 
 /** The entries that need no import. */
-export const BUILT_IN_ENTRIES: readonly Entry[] = [...TOWNS, ...TERMINALS.flatMap(createTerminalEntries)];
+export const BUILT_IN_ENTRIES: readonly Entry[] = [
+  ...TOWNS,
+  ...TERMINALS.flatMap(createTerminalEntries),
+  ...AIRPORT_ENTRIES,
+];
 
 /** These entries are few enough to index under every prefix of every term. */
 function indexByPrefix(entries: readonly Entry[]): Map<string, Set<Entry>> {

@@ -9,7 +9,7 @@ const PHRASE_REWRITES: [RegExp, string][] = [
   [/ and /g, ' '],
   [/\b([ns]) ([ew])\b/g, '$1$2'],
   [/\b(north|south) (east|west)\b/g, '$1$2'],
-  [/\b(?:state (?:route|rte|highway|hwy)|sr) (?=\d)/g, 'hwy '],
+  [/\b(?:state (?:route|rte|highway|hwy)|sr|^wa) (?=\d)/g, 'hwy '],
   [/\b(?:m ?l ?k(?:ing)?|martin luther king)\b(?: jr\b| junior\b)*/g, 'martin luther king jr'],
 ];
 

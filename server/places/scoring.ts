@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import type { QueryWord } from './query';
-import { canHaveTypo, isWithinOneEdit } from './typos';
+import { allowsFuzzyMatch, isWithinOneEdit } from './typos';
 import { resolveWord, type Word } from './vocabulary';
 
 /** What each difference between the typed words and a name adds to the cost of the match. */
@@ -40,11 +40,11 @@ function isTypoMatch(queryWord: QueryWord, nameWord: Word): boolean {
   const { token, role, isLast, isOptional } = queryWord;
   if (isOptional) return false;
   // A word cut short: "Univ Way", or a final "S" where "SW" was meant.
-  if ((isLast || (role === 'name' && canHaveTypo(token))) && isPrefixOf(queryWord, nameWord)) return true;
+  if ((isLast || (role === 'name' && allowsFuzzyMatch(token))) && isPrefixOf(queryWord, nameWord)) return true;
   // "Sy" for "St" is a typo, but "SW" for "SE" is another direction.
   const mayBeGarbledQualifier = nameWord.role !== 'name' && role === 'name' && !/^\d/.test(token);
   return nameWord.spellings.some(
-    (spelling) => (canHaveTypo(spelling) || mayBeGarbledQualifier) && isWithinOneEdit(token, spelling),
+    (spelling) => (allowsFuzzyMatch(spelling) || mayBeGarbledQualifier) && isWithinOneEdit(token, spelling),
   );
 }
 

@@ -5,9 +5,9 @@ import { parseCoordinates } from './coordinates';
 import { type Entry, formatEntryLabel } from './entry';
 import { findBuiltInEntries } from './gazetteer';
 import { parseQuery, type PlaceQuery } from './query';
-import { rankEntries, selectBest } from './ranking';
+import { type RankedEntry, rankEntries, selectBest } from './ranking';
 import { buildNameQuery, buildTownQuery } from './searchTerms';
-import { findAdjacentAddresses, findEntriesByTerms, findStreetsWithNumber } from './storage';
+import { findAdjacentAddresses, findEntriesByTerms, findStreetsWithNumber, type StoredEntry } from './storage';
 import type { Database } from '../db/database';
 
 interface RankedMatch {
@@ -40,21 +40,29 @@ function scoreHouseNumber(typed: HouseNumber, found: HouseNumber): number {
   return OTHER_NUMBER_COST + Math.min(Math.log10(gap), MAX_NUMBER_GAP_COST);
 }
 
-async function searchAddresses(db: Database, query: PlaceQuery, houseNumber: HouseNumber): Promise<PlaceMatch[]> {
+async function findStreets(db: Database, query: PlaceQuery, number: number): Promise<RankedEntry<StoredEntry>[]> {
   // The first letters of a name are shared by thousands of streets, so the house number narrows them instead.
-  const isNameIncomplete = query.words.every(({ role, isLast }) => isLast || role !== 'name');
+  const isNameIncomplete = query.words.every(({ role, isLast }) => role !== 'name' || isLast);
   const townQuery = buildTownQuery(query.words);
-  const storedEntries = [
-    ...(await findEntriesByTerms(db, buildNameQuery(query.words), townQuery)),
-    ...(isNameIncomplete ? await findStreetsWithNumber(db, houseNumber.number) : []),
-  ];
-  const streets = storedEntries.filter(({ kind }) => kind === 'street');
-  const rankedStreets = rankEntries(query, streets, [...findBuiltInEntries(townQuery), ...storedEntries]);
-  const bestStreets = selectBest(rankedStreets, OTHER_NUMBER_COST);
-  const streetsById = new Map(bestStreets.map((street) => [street.entry.id, street]));
+  const [entries, streetsWithNumber] = await Promise.all([
+    findEntriesByTerms(db, buildNameQuery(query.words), townQuery),
+    isNameIncomplete ? findStreetsWithNumber(db, number) : [],
+  ]);
+  const streets = [...entries.filter(({ kind }) => kind === 'street'), ...streetsWithNumber];
+  return selectBest(rankEntries(query, streets, [...findBuiltInEntries(townQuery), ...entries]), OTHER_NUMBER_COST);
+}
 
-  const matchesByStreetId = new Map<number, RankedMatch>();
-  for (const address of await findAdjacentAddresses(db, [...streetsById.keys()], houseNumber)) {
+async function searchAddresses(db: Database, query: PlaceQuery, houseNumber: HouseNumber): Promise<PlaceMatch[]> {
+  const streets = await findStreets(db, query, houseNumber.number);
+  const streetsById = new Map(streets.map((street) => [street.entry.streetId, street]));
+  const addresses = await findAdjacentAddresses(
+    db,
+    streets.map(({ entry }) => entry),
+    houseNumber,
+  );
+
+  const matchesByStreetId = new Map<string, RankedMatch>();
+  for (const address of addresses) {
     const street = streetsById.get(address.streetId);
     if (!street) continue;
     const cost = street.cost + scoreHouseNumber(houseNumber, address);
@@ -93,10 +101,5 @@ export async function searchPlaces(db: Database, text: string): Promise<PlaceMat
   const query = parseQuery(text);
   const { houseNumber, words } = query;
   if (words.length === 0 || words.length > MAX_QUERY_WORDS) return [];
-  if (!houseNumber) return searchNames(db, query);
-  // One snapshot, since an import that commits between two statements renumbers the streets.
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((transaction) => searchAddresses(transaction, query, houseNumber));
+  return houseNumber ? searchAddresses(db, query, houseNumber) : searchNames(db, query);
 }

@@ -1,5 +1,5 @@
 import type { QueryWord } from './query';
-import { canHaveTypo, isWithinOneEdit, listDeletions } from './typos';
+import { allowsFuzzyMatch, isWithinOneEdit, listDeletions } from './typos';
 import { QUALIFIER_SPELLINGS, resolveWord } from './vocabulary';
 
 /** Selects the entries that have one of `terms`, or a term that starts with one of `prefixes`. All are alphanumeric. */
@@ -16,7 +16,7 @@ function joinAdjacentTokens(tokens: string[]): string[] {
     .filter((joined) => !/\d/.test(joined));
 }
 
-const listTypoTerms = (spelling: string) => (canHaveTypo(spelling) ? listDeletions(spelling) : []);
+const listTypoTerms = (spelling: string) => (allowsFuzzyMatch(spelling) ? listDeletions(spelling) : []);
 
 /** The terms under which an entry is indexed. Directions and street types are too common, unless the name has no other. */
 export function listIndexTerms(nameKey: string): string[] {
@@ -24,7 +24,7 @@ export function listIndexTerms(nameKey: string): string[] {
   const nameWords = words.filter(({ role }) => role === 'name');
   const spellings = (nameWords.length > 0 ? nameWords : words.slice(0, 2)).flatMap((word) => word.spellings);
   const joinedTerms = joinAdjacentTokens(nameWords.map(({ canonical }) => canonical));
-  return [...new Set([...spellings, ...spellings.flatMap(listTypoTerms), ...joinedTerms])];
+  return [...new Set([...spellings, ...spellings.flatMap(listTypoTerms), ...joinedTerms])].filter(Boolean);
 }
 
 /** The rest of `token` beside a qualifier that lacks its space, as "main" in "mainst". */
@@ -35,11 +35,11 @@ function listUnjoinedNames(token: string): string[] {
   ].filter(Boolean);
 }
 
-/** Retrieves by `looseWords`, however they were typed, and by the qualifiers and joined pairs of `words`. */
-function buildTermQuery(words: QueryWord[], looseWords: QueryWord[]): TermQuery {
-  const tokens = looseWords.map(({ token }) => token).filter(canHaveTypo);
+/** Retrieves by `fuzzyWords`, however they were typed, and by the qualifiers and joined pairs of `words`. */
+function buildTermQuery(words: QueryWord[], fuzzyWords: QueryWord[]): TermQuery {
+  const tokens = fuzzyWords.map(({ token }) => token).filter(allowsFuzzyMatch);
   const terms = [
-    ...words.filter((word) => word.role !== 'name' || looseWords.includes(word)).map(({ canonical }) => canonical),
+    ...words.filter((word) => word.role !== 'name' || fuzzyWords.includes(word)).map(({ canonical }) => canonical),
     ...tokens.flatMap((token) => [...listDeletions(token), ...listUnjoinedNames(token)]),
     ...joinAdjacentTokens(words.map(({ token }) => token)),
   ];

@@ -29,9 +29,14 @@ function parseDegrees(row: SourceRow, column: 'lat' | 'lon', fileName: string): 
   throw new FileLineError(fileName, row.lineNumber, reason);
 }
 
+/** A spreadsheet may have saved 18700 as "18,700", "18.700" or "18 700". */
+function removeThousandsSeparator(text: string): string {
+  return text.replace(/^(\d{1,2})[,.\s](\d{3})$/, '$1$2');
+}
+
 function splitAddress({ number, street, address }: SourceRow): ReturnType<typeof splitHouseNumber> {
-  // In a column of its own, a detached letter ("4316 B") can only be a suffix, and a comma only groups thousands.
-  const compactNumber = number.replace(/ (?=[a-z]$)|(?<=^\d{1,2}),(?=\d{3}$)/i, '');
+  // In a column of its own, a detached letter ("4316 B") can only be a suffix.
+  const compactNumber = removeThousandsSeparator(number).replace(/ (?=[a-z]$)/i, '');
   if (street) return { houseNumber: splitHouseNumber(compactNumber).houseNumber, remainder: street };
   return splitHouseNumber(removeUnit(address));
 }
@@ -50,7 +55,7 @@ export function parseSourceRow(row: SourceRow, fileName: string): AddressRecord 
   const { houseNumber, remainder: street } = splitAddress(row);
   if (houseNumber && houseNumber.number > 0 && /[a-z\d]/i.test(street)) {
     const address = { number: houseNumber.number, suffix: houseNumber.suffix, lat: point.lat, lon: point.lon };
-    const postcode = /^\d{5}/.exec(row.postcode.replace(',', ''))?.[0] ?? '';
+    const postcode = /^\d{5}/.exec(removeThousandsSeparator(row.postcode))?.[0] ?? '';
     return { kind: 'address', address, street, town: row.city, postcode };
   }
 

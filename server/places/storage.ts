@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import type { HouseNumber } from './addressLine';
@@ -7,11 +9,12 @@ import type { Database } from '../db/database';
 import type { ProgressReporter } from '../imports/progress';
 
 export interface StoredEntry extends Entry {
-  id: number;
+  /** Null unless the entry is a street. */
+  streetId: string | null;
 }
 
 export interface StoredAddress extends AddressPoint {
-  streetId: number;
+  streetId: string;
 }
 
 /** An entry to import. Only a street has addresses. */
@@ -25,7 +28,8 @@ const ENTRIES_PER_INSERT = 2_000;
 const ADDRESSES_PER_PROGRESS_REPORT = 250_000;
 
 const ENTRY_COLUMNS = sql`
-  id, kind, name, locality, name_key as "nameKey", locality_key as "localityKey", postcodes, lat, lon`;
+  street_id as "streetId", kind, name, locality,
+  name_key as "nameKey", locality_key as "localityKey", postcodes, lat, lon`;
 
 function formatTsQuery({ terms, prefixes }: TermQuery): string | null {
   return [...terms, ...prefixes.map((prefix) => `${prefix}:*`)].join(' | ') || null;
@@ -48,7 +52,7 @@ export async function findEntriesByTerms(
 export async function findStreetsWithNumber(db: Database, number: number): Promise<StoredEntry[]> {
   const { rows } = await sql<StoredEntry>`
     select ${ENTRY_COLUMNS} from place_entries
-    where id = any(array(select street_id from place_addresses where number = ${number}))
+    where street_id = any(array(select street_id from place_addresses where number = ${number}))
     limit ${MAX_CANDIDATES}`.execute(db);
   return rows;
 }
@@ -56,12 +60,12 @@ export async function findStreetsWithNumber(db: Database, number: number): Promi
 /** For each street, the first address at or after `houseNumber` and the last one before it. */
 export async function findAdjacentAddresses(
   db: Database,
-  streetIds: number[],
+  streets: StoredEntry[],
   { number, suffix }: HouseNumber,
 ): Promise<StoredAddress[]> {
   const { rows } = await sql<StoredAddress>`
     select street_id as "streetId", number, suffix, lat, lon
-    from unnest(${streetIds}::integer[]) as street (id), lateral (
+    from unnest(${streets.map(({ streetId }) => streetId)}::bigint[]) as street (id), lateral (
       (select * from place_addresses where street_id = street.id and (number, suffix) >= (${number}, ${suffix})
         order by number, suffix limit 1)
       union all
@@ -76,17 +80,22 @@ export async function findImportTime(db: Database): Promise<Date | null> {
   return rows[0]?.imported_at ?? null;
 }
 
-async function insertEntries(db: Database, entries: ImportedEntry[], firstId: number): Promise<void> {
-  const entryRows = entries.map(({ addresses, ...entry }, index) => ({
+/** Stable across imports, so that an import may commit between the two statements of a lookup. */
+function getStreetId({ kind, nameKey, localityKey }: Entry): string | null {
+  return kind === 'street' ? String(hash('sha256', `${nameKey}|${localityKey}`, 'buffer').readBigInt64BE()) : null;
+}
+
+async function insertEntries(db: Database, entries: ImportedEntry[]): Promise<void> {
+  const entryRows = entries.map(({ addresses, ...entry }) => ({
     ...entry,
-    id: firstId + index,
+    streetId: getStreetId(entry),
     terms: listIndexTerms(entry.nameKey),
   }));
   await sql`
-    insert into place_entries (id, kind, name, locality, name_key, locality_key, postcodes, lat, lon, search_terms)
-    select id, kind, name, locality, "nameKey", "localityKey", postcodes, lat, lon, array_to_tsvector(terms)
+    insert into place_entries (street_id, kind, name, locality, name_key, locality_key, postcodes, lat, lon, search_terms)
+    select "streetId", kind, name, locality, "nameKey", "localityKey", postcodes, lat, lon, array_to_tsvector(terms)
     from json_to_recordset(${JSON.stringify(entryRows)}) as entry (
-      id integer, kind text, name text, locality text, "nameKey" text, "localityKey" text, postcodes text,
+      "streetId" bigint, kind text, name text, locality text, "nameKey" text, "localityKey" text, postcodes text,
       lat float8, lon float8, terms text[]
     )`.execute(db);
 
@@ -94,7 +103,7 @@ async function insertEntries(db: Database, entries: ImportedEntry[], firstId: nu
   await sql`
     insert into place_addresses (street_id, number, suffix, lat, lon)
     select * from unnest(
-      ${entries.flatMap((entry, index) => entry.addresses.map(() => firstId + index))}::integer[],
+      ${entries.flatMap((entry, index) => entry.addresses.map(() => entryRows[index]?.streetId))}::bigint[],
       ${addresses.map(({ number }) => number)}::integer[],
       ${addresses.map(({ suffix }) => suffix)}::text[],
       ${addresses.map(({ lat }) => lat)}::float8[],
@@ -120,7 +129,7 @@ export async function replaceEntries(
     let unreportedAddressCount = 0;
     for (let offset = 0; offset < entries.length; offset += ENTRIES_PER_INSERT) {
       const batch = entries.slice(offset, offset + ENTRIES_PER_INSERT);
-      await insertEntries(transaction, batch, offset);
+      await insertEntries(transaction, batch);
       for (const { addresses } of batch) unreportedAddressCount += addresses.length;
       if (unreportedAddressCount < ADDRESSES_PER_PROGRESS_REPORT) continue;
       reportProgress(`Stored ${Math.floor((100 * (offset + batch.length)) / entries.length)}%`);

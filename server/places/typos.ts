@@ -1,8 +1,8 @@
-const MIN_TYPO_WORD_LENGTH = 3;
+const MIN_FUZZY_WORD_LENGTH = 3;
 
-/** Numbers take no typo: 46th Street is not a misspelling of 45th Street. */
-export function canHaveTypo(spelling: string): boolean {
-  return spelling.length >= MIN_TYPO_WORD_LENGTH && !/^\d/.test(spelling);
+/** Whether it is searched for with typos and as a prefix. Numbers are not: 46th is no misspelling of 45th. */
+export function allowsFuzzyMatch(spelling: string): boolean {
+  return spelling.length >= MIN_FUZZY_WORD_LENGTH && !/^\d/.test(spelling);
 }
 
 /** `word` without each one of its letters. Two words one edit apart always share such a string, or one is the other's. */

@@ -66,6 +66,11 @@ describe('importPlaces', () => {
     ]);
   });
 
+  it.each(['18,700', '18.700', '18 700'])('reads the house number %j as 18700', async (number) => {
+    await importFiles({ 'a.csv': `number;street;city;lat;lon\n${number};Front St;Poulsbo;47.73;-122.64\n` });
+    expect(await findLabels('18700 Front St')).toEqual(['18700 Front St, Poulsbo']);
+  });
+
   it('reads the current, located names of a GNIS archive', async () => {
     await importFiles({ 'gnis.zip': zipSync({ 'Text/DomesticNames_WA.txt': strToU8(GNIS_TEXT) }) });
     expect(await findLabels('Alki')).toEqual(['Alki Point, King County']);

@@ -17,6 +17,7 @@ describe('normalizeName', () => {
     ['Martin Luther King Junior Way South', 'MLK Way So.'],
     ['M L KING JR WAY S', 'Martin Luther King Way S'],
     ['State Highway 305 NE', 'SR-305 NE'],
+    ['State Route 104', 'WA-104'],
     ["O'Brien Road", 'O’Brien Rd'],
     ['Peña Court', 'PENA CT'],
     ['Pine St & 9th Ave', 'Pine St and 9th Ave'],

@@ -4,7 +4,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   // An import replaces all three tables in one transaction, so no foreign key is needed to keep them consistent.
   await sql`
     create table place_entries (
-      id integer primary key,
+      street_id bigint unique,
       kind text not null,
       name text not null,
       locality text not null,
@@ -20,10 +20,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       where kind = 'town';
 
     create table place_addresses (
-      street_id integer not null,
-      number integer not null,
+      street_id bigint not null,
       lat double precision not null,
       lon double precision not null,
+      number integer not null,
       suffix text collate "C" not null,
       primary key (street_id, number, suffix)
     );
