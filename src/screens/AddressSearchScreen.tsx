@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { splitMatchLabel } from '../features/places/matchText';
 import { NewPlaceSheet } from '../features/places/NewPlaceSheet';
+import { splitMatchLabel } from '../features/places/placeText';
 import { SearchResults } from '../features/places/SearchResults';
 import { useFinishNewPlace } from '../features/places/useFinishNewPlace';
 import { usePlaceSearch } from '../features/places/usePlaceSearch';
@@ -13,7 +13,6 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useI18n } from '../hooks/useI18n';
 import type { RootStackParams } from '../lib/screenParams';
 import { setAddressDraft, useAddressDraftStore } from '../store/addressDraft';
-import { spacing } from '../theme/tokens';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -42,7 +41,7 @@ export function AddressSearchScreen({ route }: NativeStackScreenProps<RootStackP
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Screen showBack title={t('places.search.title')}>
-        <View style={styles.field}>
+        <ScrollContent>
           <TextField
             label={t('places.search.label')}
             placeholder={t('places.search.placeholder')}
@@ -57,8 +56,6 @@ export function AddressSearchScreen({ route }: NativeStackScreenProps<RootStackP
             autoComplete="street-address"
             enterKeyHint="search"
           />
-        </View>
-        <ScrollContent>
           <View aria-live="polite">
             <SearchResults text={text} search={search} onSelect={selectMatch} />
           </View>
@@ -86,7 +83,4 @@ export function AddressSearchScreen({ route }: NativeStackScreenProps<RootStackP
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  field: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });

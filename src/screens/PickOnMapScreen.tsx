@@ -1,7 +1,7 @@
 import type { Point } from '@dockward/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NewPlaceSheet } from '../features/places/NewPlaceSheet';
@@ -16,9 +16,13 @@ import { Column } from '../ui/Column';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
+/** In a shorter window, or with larger text, the hint would leave too little height for the chart. */
+const MIN_HEIGHT_FOR_HINT = 580;
+
 export function PickOnMapScreen({ route }: NativeStackScreenProps<RootStackParams, 'PickOnMap'>) {
   const { t } = useI18n();
   const { bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   const startPoint = useStartPoint();
   const finishNewPlace = useFinishNewPlace();
   const [pinPoint, setPinPoint] = useState<Point | null>(null);
@@ -30,9 +34,11 @@ export function PickOnMapScreen({ route }: NativeStackScreenProps<RootStackParam
         <PointPicker initial={startPoint?.origin ?? null} onChange={setPinPoint} />
       </Column>
       <Column gap="md" style={[styles.footer, { paddingBottom: spacing.lg + bottom }]}>
-        <Text color="muted" centered>
-          {t('places.map.hint')}
-        </Text>
+        {height / fontScale >= MIN_HEIGHT_FOR_HINT && (
+          <Text color="muted" centered>
+            {t('places.map.hint')}
+          </Text>
+        )}
         <Button
           icon="check"
           label={t('places.map.confirm')}

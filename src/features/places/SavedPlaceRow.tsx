@@ -1,8 +1,9 @@
-import { formatCoordinates, type Place } from '@dockward/core';
+import type { Place } from '@dockward/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PlaceNameSheet } from './PlaceNameSheet';
+import { describePosition } from './placeText';
 import { useI18n } from '../../hooks/useI18n';
 import { useStartPoint } from '../../hooks/useStartPoint';
 import { deletePlace, renamePlace, usePlacesStore } from '../../store/places';
@@ -10,6 +11,7 @@ import { spacing } from '../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
+import { FactRow } from '../../ui/FactRow';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
@@ -37,7 +39,7 @@ export function SavedPlaceRow({ place }: { place: Place }) {
           {isStart && <Badge tone="accent" label={t('places.start.title')} />}
         </Row>
         <Text variant="caption" color="muted">
-          {place.address ?? formatCoordinates(place)}
+          {describePosition(place)}
         </Text>
       </Column>
       <IconButton icon="edit" label={t('places.list.rename', { name })} onPress={() => setOpenSheet('rename')} />
@@ -59,7 +61,8 @@ export function SavedPlaceRow({ place }: { place: Place }) {
         />
       )}
       {openSheet === 'delete' && (
-        <Sheet title={t('places.delete.question', { name })} onClose={closeSheet}>
+        <Sheet title={t('places.delete.question')} onClose={closeSheet}>
+          <FactRow icon="place" title={name} detail={describePosition(place)} />
           <Text>{t('places.delete.body')}</Text>
           <Button
             variant="danger"

@@ -1,7 +1,7 @@
 import type { PlaceKind, PlaceMatch } from '@dockward/core';
 
-import { splitMatchLabel } from './matchText';
 import { OutsideRegionBanner } from './OutsideRegionBanner';
+import { splitMatchLabel } from './placeText';
 import type { PlaceSearch } from './usePlaceSearch';
 import { useI18n } from '../../hooks/useI18n';
 import { joinWithDots } from '../../i18n/join';

@@ -1,8 +1,8 @@
-import { formatCoordinates } from '@dockward/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { NewPlaceButtons } from './NewPlaceButtons';
+import { describePosition } from './placeText';
 import { useI18n } from '../../hooks/useI18n';
 import { useStartPoint } from '../../hooks/useStartPoint';
 import { useServices } from '../../services/services';
@@ -67,7 +67,7 @@ export function StartPointSheet({ onClose }: { onClose(): void }) {
               key={place.id}
               icon="place"
               title={place.label}
-              detail={place.address ?? formatCoordinates(place)}
+              detail={describePosition(place)}
               checked={place.id === startPlace?.id}
               onPress={() => selectAndClose(place.id)}
             />

@@ -24,7 +24,7 @@ export const places = {
   search: {
     title: 'Find an address',
     label: 'Address or place',
-    placeholder: 'Number, street and town',
+    placeholder: '120 Main St',
     hint: 'You can also type a town or a ferry terminal, or paste coordinates.',
     failed: 'Search unavailable',
     matchCount: { one: '1 match', other: '%{count} matches' },
@@ -79,7 +79,7 @@ export const places = {
     },
   },
   delete: {
-    question: 'Delete %{name}?',
+    question: 'Delete this place?',
     body: 'Reminders that start from here keep working.',
   },
 };

@@ -26,7 +26,7 @@ export const places: typeof english = {
   search: {
     title: 'Buscar una dirección',
     label: 'Dirección o lugar',
-    placeholder: 'Número, calle y ciudad',
+    placeholder: '120 Main St',
     hint: 'También puedes escribir una ciudad o una terminal, o pegar coordenadas.',
     failed: 'Búsqueda no disponible',
     matchCount: { one: '1 resultado', other: '%{count} resultados' },
@@ -81,7 +81,7 @@ export const places: typeof english = {
     },
   },
   delete: {
-    question: '¿Eliminar %{name}?',
+    question: '¿Eliminar este lugar?',
     body: 'Los recordatorios que salen de aquí seguirán funcionando.',
   },
 };
