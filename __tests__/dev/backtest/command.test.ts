@@ -46,6 +46,11 @@ describe('readDepartureFiles', () => {
     expect(pacificIso(leftDock)).toBe(expected);
   });
 
+  test('a vessel name in another letter case is the same vessel', async () => {
+    const rows = await readRows(ROW, ROW.replace('Tacoma', 'TACOMA'));
+    expect(rows.map(({ vesselName }) => vesselName)).toEqual(['Tacoma', 'Tacoma']);
+  });
+
   test('an arrival of 00:00 is unknown', async () => {
     expect(await readRows('Tacoma,Colman,,23:05,23:20,00:00,01/12/2027')).toMatchObject([{ eta: null }]);
   });
@@ -90,10 +95,10 @@ describe('runBacktest', () => {
     await runBacktest([directory, ...FROM, '--out', outputPath]);
     expect(readFileSync(outputPath, 'utf8').split('\n')).toEqual([
       'vessel,terminalId,scheduled,horizonMin,forecastMin,lowMin,highMin',
-      'Tacoma,7,2027-01-12T13:05:00-08:00,30,0,0,4',
-      'Tacoma,7,2027-01-12T13:05:00-08:00,60,0,0,4',
+      'Tacoma,7,2027-01-12T13:05:00-08:00,30,0,0,3',
+      'Tacoma,7,2027-01-12T13:05:00-08:00,60,0,0,3',
       'Tacoma,3,2027-01-12T13:55:00-08:00,30,15,11,22',
-      'Tacoma,3,2027-01-12T13:55:00-08:00,60,0,0,6',
+      'Tacoma,3,2027-01-12T13:55:00-08:00,60,0,0,5',
       '',
     ]);
   });

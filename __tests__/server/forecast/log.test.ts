@@ -1,12 +1,12 @@
 import { minutesBetween } from '@dockward/core';
 
 import { aSailing, inMinutes, NOW } from '../../../dev/fixtures/rows';
+import { disconnectDatabase, reconnectDatabase } from '../../../dev/server/databaseOutage';
 import { scriptedFerries } from '../../../dev/server/ferries';
 import { createFillRecords } from '../../../dev/server/history/fills';
 import { loadSailingLog, RETENTION_DAYS } from '../../../server/forecast/log';
 import { loadDepartures, loadFillRecords, saveDepartures, saveFillRecords } from '../../../server/forecast/log/tables';
 import { getLegKey } from '../../../server/forecast/model/legs';
-import { disconnectDatabase, reconnectDatabase } from '../../support/databaseOutage';
 import { createLeg, NOW_MINUTE } from '../../support/departures';
 import { startServer } from '../../support/server';
 
@@ -51,6 +51,15 @@ test("a restart restores today's departures", async () => {
   await server.step(26);
   const restoredLog = await loadSailingLog(server.database.db, server.clock.now());
   expect(restoredLog.getDeparture(getLegKey(EXPECTED_DEPARTURE))).toEqual(EXPECTED_DEPARTURE);
+});
+
+test("the log is backfilled from the operator's history of each vessel in the fleet", async () => {
+  const history = [{ at: inMinutes(-65 * DAY_MIN), leftDock: inMinutes(8 - 65 * DAY_MIN) }];
+  const server = await startScriptedServer({ boats: [{}], history });
+  await server.step(5);
+  expect(await loadDepartures(server.database.db, ...ALL_TIME)).toEqual([
+    createLeg({ scheduledAt: -65 * DAY_MIN, departedAt: 8 - 65 * DAY_MIN }),
+  ]);
 });
 
 test('the last count and the fill time are logged', async () => {

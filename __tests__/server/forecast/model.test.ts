@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import { createContext, reconstructContext } from '../../../server/forecast/model/context';
 import { getDelay, getMinuteOfDay, groupByServiceDay, toEpochMinute } from '../../../server/forecast/model/legs';
 import { predictDelay } from '../../../server/forecast/model/predict';
-import { calibrateScale, isInRange } from '../../../server/forecast/model/range';
+import { calibrateScale, isInRange, toForecast } from '../../../server/forecast/model/range';
 import { MIN_HISTORY_DAYS, trainModel } from '../../../server/forecast/model/train';
 import { createLeg, generateDepartures, NOW_MINUTE, TODAY } from '../../support/departures';
 
 const MODEL = trainModel(generateDepartures(21));
-const UNSEEN_DAYS = groupByServiceDay(generateDepartures(10, shiftDate(TODAY, 10)));
+const UNSEEN_DAYS = groupByServiceDay(generateDepartures(30, shiftDate(TODAY, 30)));
 
 function predictUnseenDays(model, horizonMin) {
   return UNSEEN_DAYS.flatMap(({ date, departuresByRoute: [departures] }) =>
@@ -53,10 +53,10 @@ test('a route that the history lacks is forecast by the rule', () => {
   expect(predictDelay(MODEL, context, TODAY)).toEqual(predictDelay(null, context, TODAY));
 });
 
-test('calibration widens a range that is too narrow', () => {
-  const estimate = { median: 50, lowerWidth: 20, upperWidth: 20 };
-  const outcomes = Array.from({ length: 101 }, (_, actualDelay) => ({ estimate, horizonMin: 30, actualDelay }));
-  expect(calibrateScale(outcomes)).toBeCloseTo(2, 1);
+test('calibration leaves 10% of the outcomes on each side of the range', () => {
+  const estimate = { median: 50, spread: 20 };
+  const outcomes = Array.from({ length: 100 }, (_, actualDelay) => ({ estimate, horizonMin: 30, actualDelay }));
+  expect(toForecast(estimate, calibrateScale(outcomes), 0)).toEqual({ minutes: 50, lowMin: 10, highMin: 89 });
 });
 
 test('a sailing keeps its minute of the day across a daylight-saving change', () => {

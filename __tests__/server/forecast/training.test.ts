@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 
 import { aSailing, inMinutes, NOW } from '../../../dev/fixtures/rows';
+import { disconnectDatabase, reconnectDatabase } from '../../../dev/server/databaseOutage';
 import { throwawayDatabase } from '../../../dev/server/databases';
 import { stoppedClock } from '../../../dev/stoppedClock';
 import { createForecaster } from '../../../server/forecast';
@@ -12,7 +13,6 @@ import { trainModel } from '../../../server/forecast/model/train';
 import { trainInChildProcess } from '../../../server/forecast/training/childProcess';
 import { loadModel, saveModel } from '../../../server/forecast/training/storage';
 import { createScheduler } from '../../../server/jobs';
-import { disconnectDatabase, reconnectDatabase } from '../../support/databaseOutage';
 import { generateDepartures, TODAY } from '../../support/departures';
 import { closeAfterTest } from '../../support/server';
 

@@ -42,7 +42,7 @@ export const hasDeparted = (leg: Leg): leg is Departure => leg.departedAt !== nu
 export const getDelay = ({ departedAt, scheduledAt }: Departure): number => departedAt - scheduledAt;
 
 /** The history feed writes "WallaWalla" where the live feeds write "Walla Walla". */
-export const normalizeVesselName = (name: string): string => name.replace(/[^\p{L}\p{N}]/gu, '');
+export const normalizeVesselName = (name: string): string => name.normalize('NFKC').replace(/[^\p{L}\p{N}]/gu, '');
 
 export const getLegKey = ({ vessel, terminalId, scheduledAt }: Leg): string => `${vessel}|${terminalId}|${scheduledAt}`;
 

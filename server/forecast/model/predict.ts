@@ -1,28 +1,26 @@
 import { type Forecast, weekdayOf } from '@dockward/core';
-import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Lookup } from '../aggregate';
+import { computeMean, type Lookup } from '../aggregate';
 import { type ForecastContext, getOverdueMin } from './context';
 import { UNMEASURED_DURATIONS } from './durations';
 import { getCalibrationKey } from './examples';
 import { extractFeatures, type ModelInput } from './features';
 import { getDockId } from './legs';
-import { type Estimate, roundDelay, toForecast } from './range';
+import { DEFAULT_SCALE, type Estimate, type RangeScale, toForecast } from './range';
 import type { Statistics } from './statistics';
 import { applyTurnaroundRule } from './turnaroundRule';
 import { type Ensemble, evaluateEnsemble } from '../boosting/ensemble';
 
 /** A stored model of another version is ignored and replaced. */
-export const MODEL_VERSION = 1;
+export const MODEL_VERSION = 2;
 
-const MIN_WIDTH_MIN = 0.25;
+const MIN_SPREAD_MIN = 0.5;
 
 export interface Ensembles {
   /** The delay minus the baseline. */
   median: Ensemble;
-  /** The 10th and 90th percentiles of the median's error. */
-  lower: Ensemble;
-  upper: Ensemble;
+  /** The 80th percentile of the median's absolute error. */
+  spread: Ensemble;
 }
 
 /** Element `i` is fitted without the days of fold `i`, so every day has out-of-sample errors. */
@@ -31,29 +29,22 @@ export type EnsemblesByFold = [Ensembles, Ensembles];
 /** JSON-serializable. */
 export interface Model {
   ensemblesByFold: EnsemblesByFold;
-  /** The factor for the range's widths, by `getCalibrationKey`. */
-  rangeScales: Lookup<number>;
+  /** By `getCalibrationKey`. */
+  rangeScales: Lookup<RangeScale>;
   statisticsByWeekday: Lookup<Statistics>;
 }
 
-/** Service dates alternate between two folds. */
-export function getFoldIndex(date: string): 0 | 1 {
-  return (Date.parse(date) / millisecondsInDay) % 2 === 0 ? 0 : 1;
-}
-
-export function evaluateEnsembles({ median, lower, upper }: Ensembles, { baseline, features }: ModelInput): Estimate {
+export function evaluateEnsembles({ median, spread }: Ensembles, { baseline, features }: ModelInput): Estimate {
   return {
     median: baseline + evaluateEnsemble(median, features),
-    lowerWidth: Math.max(MIN_WIDTH_MIN, -evaluateEnsemble(lower, features)),
-    upperWidth: Math.max(MIN_WIDTH_MIN, evaluateEnsemble(upper, features)),
+    spread: Math.max(MIN_SPREAD_MIN, evaluateEnsemble(spread, features)),
   };
 }
 
 /** The rule's error grows with the delay and with the number of legs that it is propagated through. */
 function estimateWithoutModel(context: ForecastContext): Estimate {
   const median = applyTurnaroundRule(context, UNMEASURED_DURATIONS);
-  const legFactor = Math.sqrt(context.remainingLegs.length);
-  return { median, lowerWidth: (1 + 0.2 * median) * legFactor, upperWidth: (4 + 0.2 * median) * legFactor };
+  return { median, spread: (2.5 + 0.2 * median) * Math.sqrt(context.remainingLegs.length) };
 }
 
 /** The target's expected delay with an 80% range. `date` is its service date. */
@@ -62,16 +53,15 @@ export function predictDelay(model: Model | null, context: ForecastContext, date
   const minDelay = getOverdueMin(target, now);
   const statistics = model?.statisticsByWeekday[weekdayOf(date)];
   if (!model || !statistics?.durations.turnaroundByDock[getDockId(target)]) {
-    return toForecast(estimateWithoutModel(context), 1, minDelay);
+    return toForecast(estimateWithoutModel(context), DEFAULT_SCALE, minDelay);
   }
 
   const input = extractFeatures(context, statistics);
-  const evenEstimate = evaluateEnsembles(model.ensemblesByFold[0], input);
-  const oddEstimate = evaluateEnsembles(model.ensemblesByFold[1], input);
-  const minutes = roundDelay((evenEstimate.median + oddEstimate.median) / 2, minDelay);
-
-  // The scale is calibrated on one fold's estimates at a time, and is not valid for their mean.
-  const scale = model.rangeScales[getCalibrationKey(target.routeId, target.scheduledAt - now)] ?? 1;
-  const { lowMin, highMin } = toForecast(getFoldIndex(date) === 0 ? evenEstimate : oddEstimate, scale, minDelay);
-  return { minutes, lowMin: Math.min(lowMin, minutes), highMin: Math.max(highMin, minutes) };
+  const estimates = model.ensemblesByFold.map((ensembles) => evaluateEnsembles(ensembles, input));
+  const meanEstimate = {
+    median: computeMean(estimates.map(({ median }) => median)),
+    spread: computeMean(estimates.map(({ spread }) => spread)),
+  };
+  const scale = model.rangeScales[getCalibrationKey(target.routeId, target.scheduledAt - now)];
+  return toForecast(meanEstimate, scale ?? DEFAULT_SCALE, minDelay);
 }

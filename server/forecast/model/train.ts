@@ -1,8 +1,9 @@
 import { weekdayOf } from '@dockward/core';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createExamples, type Example, getCalibrationKey } from './examples';
 import { type Departure, groupByServiceDay, type ServiceDay } from './legs';
-import { type Ensembles, type EnsemblesByFold, evaluateEnsembles, getFoldIndex, type Model } from './predict';
+import { type EnsemblesByFold, evaluateEnsembles, type Model } from './predict';
 import { calibrateScale, type Outcome } from './range';
 import { aggregateBy } from '../aggregate';
 import { computeStatistics } from './statistics';
@@ -24,7 +25,7 @@ interface TreeBudget {
 }
 
 const MEDIAN_TREES: TreeBudget = { perDay: 10, maxCount: 150, learningRate: 0.08 };
-const RANGE_TREES: TreeBudget = { perDay: 6, maxCount: 30, learningRate: 0.6 };
+const SPREAD_TREES: TreeBudget = { perDay: 10, maxCount: 40, learningRate: 0.3 };
 
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -38,6 +39,11 @@ export interface TrainingResult {
   ensemblesByFold: EnsemblesByFold;
   /** Out-of-sample results on the last `CALIBRATION_DAYS`. */
   outcomesByDay: Outcome[][];
+}
+
+/** Service dates alternate between two folds. */
+function getFoldIndex(date: string): 0 | 1 {
+  return (Date.parse(date) / millisecondsInDay) % 2 === 0 ? 0 : 1;
 }
 
 function createExampleDay(day: ServiceDay, earlierDays: ServiceDay[]): ExampleDay {
@@ -61,10 +67,11 @@ function fitQuantile(
 
 const getBaselineError = ({ actualDelay, baseline }: Example) => actualDelay - baseline;
 
-/** Fits the range to the errors on `days` of a median that was fitted without them. */
-function fitRange(days: ExampleDay[], heldOutMedian: Ensemble): Omit<Ensembles, 'median'> {
-  const getError = (example: Example) => getBaselineError(example) - evaluateEnsemble(heldOutMedian, example.features);
-  return { lower: fitQuantile(days, 0.1, RANGE_TREES, getError), upper: fitQuantile(days, 0.9, RANGE_TREES, getError) };
+/** Fits the spread to the errors on `days` of a median that was fitted without them. */
+function fitSpread(days: ExampleDay[], heldOutMedian: Ensemble): Ensemble {
+  return fitQuantile(days, 0.8, SPREAD_TREES, (example) =>
+    Math.abs(getBaselineError(example) - evaluateEnsemble(heldOutMedian, example.features)),
+  );
 }
 
 function fitFolds(days: ExampleDay[]): EnsemblesByFold {
@@ -73,8 +80,8 @@ function fitFolds(days: ExampleDay[]): EnsemblesByFold {
   const evenMedian = fitQuantile(evenDays, 0.5, MEDIAN_TREES, getBaselineError);
   const oddMedian = fitQuantile(oddDays, 0.5, MEDIAN_TREES, getBaselineError);
   return [
-    { median: oddMedian, ...fitRange(oddDays, evenMedian) },
-    { median: evenMedian, ...fitRange(evenDays, oddMedian) },
+    { median: oddMedian, spread: fitSpread(oddDays, evenMedian) },
+    { median: evenMedian, spread: fitSpread(evenDays, oddMedian) },
   ];
 }
 
