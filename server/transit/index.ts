@@ -4,11 +4,11 @@ import { createDatasetLoader } from '../imports/loader';
 import { pacificIso, serviceDate } from '../pacific';
 import type { Base, Subject } from '../subject';
 import { isUrl } from './download';
-import { createJourneyPlanner } from './planner';
-import { createRealtimePoller } from './realtime/poller';
+import { createJourneyPlanner, type JourneyPlanner } from './planner';
+import { createRealtimePoller, type RealtimePoller } from './realtime/poller';
 import { createRefresher } from './refresher';
 import { findExpiredFeeds } from './serviceDays';
-import { getDatasetDirectory, readTimetable } from './timetable';
+import { getDatasetDirectory, type ImportedSource, readTimetable } from './timetable';
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -17,16 +17,24 @@ export interface TransitPlanner {
   findOptions(origin: Point, terminalId: number, arriveBy: Date, now: Date): Promise<TransitReply>;
 }
 
-async function loadVersion(versionDirectory: string) {
-  const timetable = await readTimetable(versionDirectory);
-  const { sources } = timetable;
-  return { sources, planner: createJourneyPlanner(timetable), realtime: createRealtimePoller(sources) };
+interface LoadedTimetable {
+  sources: ImportedSource[];
+  planner: JourneyPlanner;
+  realtime: RealtimePoller;
 }
 
 export async function createTransit(
   { clock, log }: Pick<Base, 'clock' | 'log'>,
   dataDir: string,
 ): Promise<TransitPlanner & Subject> {
+  async function loadVersion(versionDirectory: string): Promise<LoadedTimetable> {
+    const timetable = await readTimetable(versionDirectory);
+    const realtime = createRealtimePoller(timetable.sources);
+    // A replacement polls before it serves, or cancelled trips would return until the next poll. /health shows failures.
+    if (loader.getData()) await realtime.pollFeeds(clock.now()).catch(() => undefined);
+    return { sources: timetable.sources, planner: createJourneyPlanner(timetable), realtime };
+  }
+
   const loader = createDatasetLoader('transit reload', getDatasetDirectory(dataDir), loadVersion);
   const refresher = createRefresher(dataDir, log);
   // An unreadable timetable fails this endpoint alone.

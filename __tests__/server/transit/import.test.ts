@@ -58,6 +58,14 @@ describe('variants of a feed', () => {
     expect(await compileFiles(formatGtfsFiles(feed))).toEqual(await compileFiles(FILES));
   });
 
+  test('a name loses its line breaks and control characters', async () => {
+    const { stops } = await compileFiles({
+      ...FILES,
+      'stops.txt': FILES['stops.txt'].replace(',Home', ',"Home\n\tStreet\0"'),
+    });
+    expect(stops[0].name).toBe('Home Street');
+  });
+
   test('parseTime inverts formatGtfsTime', () => {
     fc.assert(
       fc.property(fc.nat(72 * 3600 - 1), (seconds) => parseTime({ time: formatGtfsTime(seconds) }, 'time') === seconds),

@@ -30,10 +30,11 @@ async function startWithMessage(message, feed = DIRECT_FEED) {
   const dataDir = createTemporaryDirectory();
   const location = join(dataDir, 'gtfs');
   await writeGtfsDirectory(location, feed);
-  await importFeeds(dataDir, [{ location, realtimeUrl: `${await startAgencyServer(bodies)}/updates.pb` }]);
+  const sources = [{ location, realtimeUrl: `${await startAgencyServer(bodies)}/updates.pb` }];
+  await importFeeds(dataDir, sources);
   const transit = await startTransit(dataDir);
   await transit.advanceTime(0);
-  return { ...transit, setMessage: (next) => (bodies['/updates.pb'] = next) };
+  return { ...transit, sources, setMessage: (next) => (bodies['/updates.pb'] = next) };
 }
 
 test.each([
@@ -96,6 +97,15 @@ test('start_time selects one departure of a frequency-based trip', async () => {
     frequencies,
   });
   expect(await transit.findSummaries('13:00')).toEqual(['12:18 A 12:54', '11:58 A 12:30']);
+});
+
+test('a cancelled trip stays cancelled when a new import is loaded between polls', async () => {
+  const transit = await startWithMessage(encodeMessage([createUpdate([], { scheduleRelationship: 'CANCELED' })]));
+
+  await importFeeds(transit.dataDir, transit.sources);
+  await transit.advanceTime(0.5);
+
+  expect(await transit.findSummaries('13:00')).toEqual([]);
 });
 
 test('a new poll replaces a cached plan', async () => {

@@ -15,6 +15,14 @@ export function createFieldError<Column extends string>(row: Row<Column>, column
   return new FieldError(`${column} ${JSON.stringify(row[column].slice(0, MAX_QUOTED_CHARACTERS))} ${reason}.`);
 }
 
+/** Puts a name on one line, without control characters. */
+export function normalizeName(text: string): string {
+  return text
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
 /** A blank field gives `defaultValue`, or an error when there is none. */
 export function parseInteger<Column extends string>(
   row: Row<Column>,

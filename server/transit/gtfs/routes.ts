@@ -1,6 +1,6 @@
 import type { Route } from '../timetable';
 import { type Archive, readTable } from './archive';
-import { addRecord, createFieldError, parseInteger, resolveReference } from './fields';
+import { addRecord, createFieldError, normalizeName, parseInteger, resolveReference } from './fields';
 
 const PACIFIC_ZONE = /^(America\/Los_Angeles|US\/Pacific|PST8PDT)$/i;
 
@@ -33,7 +33,7 @@ async function readAgencies(archive: Archive): Promise<Map<string, string>> {
     if (!PACIFIC_ZONE.test(row.agency_timezone)) {
       throw createFieldError(row, 'agency_timezone', 'is not America/Los_Angeles');
     }
-    addRecord(row, 'agency_id', names, row.agency_name);
+    addRecord(row, 'agency_id', names, normalizeName(row.agency_name));
   });
   return names;
 }
@@ -54,9 +54,9 @@ export async function readRoutes(archive: Archive): Promise<Map<string, Route | 
     const routeType = parseInteger(row, 'route_type');
     const [mode] = ROUTE_TYPES.find(([, first, last]) => routeType >= first && routeType <= last) ?? [];
     const isUsable = mode !== undefined && !(mode === 'waterTaxi' && STATE_FERRY_AGENCY.test(agency));
-    const line = row.route_short_name || row.route_long_name || row.route_id;
+    const line = normalizeName(row.route_short_name || row.route_long_name || row.route_id);
     // King County Metro leaves route_long_name blank and puts the name in route_desc.
-    const lineName = (row.route_short_name && (row.route_long_name || row.route_desc)) || null;
+    const lineName = (row.route_short_name && normalizeName(row.route_long_name || row.route_desc)) || null;
     addRecord(row, 'route_id', routes, isUsable ? { mode, line, lineName, agency } : null);
   });
   return routes;

@@ -3,7 +3,15 @@ import { metresBetween } from '@dockward/core';
 import type { ProgressReporter } from '../../imports/progress';
 import type { Stop } from '../timetable';
 import { type Archive, createLineError, readTable } from './archive';
-import { addRecord, createFieldError, parseDegrees, parseInteger, parseTime, resolveReference } from './fields';
+import {
+  addRecord,
+  createFieldError,
+  normalizeName,
+  parseDegrees,
+  parseInteger,
+  parseTime,
+  resolveReference,
+} from './fields';
 import type { ParsedStopTime, ParsedTrip, ParsedTrips } from './trips';
 
 const PROGRESS_INTERVAL_ROWS = 500_000;
@@ -21,7 +29,7 @@ async function readStops(archive: Archive): Promise<Map<string, Stop | null>> {
   await readTable(archive, 'stops.txt', { required: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'] }, (row) => {
     if (!row.stop_lat && !row.stop_lon) return addRecord(row, 'stop_id', stops, null);
     const [lat, lon] = [parseDegrees(row, 'stop_lat', 90), parseDegrees(row, 'stop_lon', 180)];
-    addRecord(row, 'stop_id', stops, { id: row.stop_id, name: row.stop_name || row.stop_id, lat, lon });
+    addRecord(row, 'stop_id', stops, { id: row.stop_id, name: normalizeName(row.stop_name || row.stop_id), lat, lon });
   });
   return stops;
 }

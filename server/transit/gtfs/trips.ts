@@ -1,7 +1,7 @@
 import type { StopTime } from '../stopTimes';
 import type { Route, Service } from '../timetable';
 import { type Archive, readTable } from './archive';
-import { addRecord, createFieldError, parseInteger, parseTime, resolveReference } from './fields';
+import { addRecord, createFieldError, normalizeName, parseInteger, parseTime, resolveReference } from './fields';
 
 const MIN_HEADWAY_SEC = 10;
 
@@ -46,7 +46,7 @@ export async function readTrips(
   await readTable(archive, 'trips.txt', columns, (row) => {
     const route = resolveReference(row, 'route_id', routes, 'routes.txt');
     const service = resolveReference(row, 'service_id', services, 'calendar.txt or calendar_dates.txt');
-    const headsign = row.trip_headsign || null;
+    const headsign = normalizeName(row.trip_headsign) || null;
     const trip = route && { id: row.trip_id, route, service, headsign, stopTimes: [], frequencies: [] };
     addRecord(row, 'trip_id', trips, trip);
   });

@@ -23,12 +23,14 @@ import { createWalkEndpoint, estimateWalkMinutes } from '../walking/walks';
 
 /** From the origin to a stop, and from a stop to the terminal. */
 export const MAX_STOP_WALK_M = 1500;
-export const MAX_DIRECT_WALK_M = 2400;
+const MAX_DIRECT_WALK_M = 2400;
 
 const SCAN_CACHE_BYTES = 64 * 2 ** 20;
 const BYTES_PER_RUN = 56;
+const MAX_CACHED_WALKS = 200_000;
+const MAX_CACHED_PLANS = 5_000;
 
-export type TransitPlan = Omit<TransitReply, 'asOf'>;
+type TransitPlan = Omit<TransitReply, 'asOf'>;
 
 export interface JourneyPlanner {
   /** Throws `timetable_expired` when it finds no option and an expired feed could have given one. */
@@ -56,7 +58,7 @@ export function createJourneyPlanner({ sources, transferWalks }: Timetable): Jou
   const locator = createStopLocator(listStops(sources));
 
   const walkCache = new LRUCache<string, Footpath[], Point>({
-    maxSize: 200_000,
+    maxSize: MAX_CACHED_WALKS,
     sizeCalculation: (walks) => walks.length + 10,
     memoMethod: (_key, _stale, { context: point }) => locator.findFootpaths(point, MAX_STOP_WALK_M),
   });
@@ -65,7 +67,8 @@ export function createJourneyPlanner({ sources, transferWalks }: Timetable): Jou
     sizeCalculation: ({ boardings, runs }) => boardings.byteLength + runs.length * BYTES_PER_RUN,
     memoMethod: (_key, _stale, { context: target }) => scanTarget(target),
   });
-  const planCache = new LRUCache<string, TransitPlan>({ max: 5_000 });
+  const planCache = new LRUCache<string, TransitPlan>({ max: MAX_CACHED_PLANS });
+  let realtimeVersion = NO_UPDATES.version;
 
   const findWalks = (point: Point) => walkCache.memo(getPointKey(point), { context: point });
 
@@ -89,8 +92,9 @@ export function createJourneyPlanner({ sources, transferWalks }: Timetable): Jou
     const directWalkMin = estimateDirectWalk(origin, entrance);
 
     const options = findRideOptions(target, access, directWalkMin);
-    if (directWalkMin !== null)
+    if (directWalkMin !== null) {
       options.push(createWalkOption(directWalkMin, target.deadlineMinute - COMFORTABLE_SPARE_MIN));
+    }
     options.sort((a, b) => epochMs(b.departAt) - epochMs(a.departAt));
 
     const date = serviceDate(fromEpochMinute(target.deadlineMinute));
@@ -107,8 +111,12 @@ export function createJourneyPlanner({ sources, transferWalks }: Timetable): Jou
 
   return {
     planJourneys(origin, terminalId, arriveBy, realtime = NO_UPDATES) {
+      // A scan references the snapshot that it was made with, and would keep a superseded one in memory.
+      if (realtime.version !== realtimeVersion) scanCache.clear();
+      realtimeVersion = realtime.version;
+
       const deadlineMinute = toEpochMinute(arriveBy);
-      // A search that no update can reach stays cached across realtime polls.
+      // A plan that no update can reach stays cached across realtime polls.
       const isAffected = deadlineMinute - SEARCH_WINDOW_MIN <= realtime.lastAffectedMinute;
       const target = { terminalId, deadlineMinute, realtime: isAffected ? realtime : NO_UPDATES };
       const key = `${getPointKey(origin)}/${getTargetKey(target)}`;

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 
 import { minutesBetween, type TransitLeg, type TransitOption } from '@dockward/core';
+import { LRUCache } from 'lru-cache';
 
 import { pacificIso } from '../../pacific';
 import { fromEpochMinute } from '../serviceDays';
@@ -10,7 +11,13 @@ import { getArrivalDelaySec, getArrivalMinute, getDepartureDelaySec, getDepartur
 
 const ID_LENGTH = 16;
 
-const formatMinute = (minute: number) => pacificIso(fromEpochMinute(minute));
+// Cached plans hold dozens of times each, and share these strings.
+const isoByMinute = new LRUCache<number, string>({
+  max: 20_000,
+  memoMethod: (minute) => pacificIso(fromEpochMinute(minute)),
+});
+
+const formatMinute = (minute: number) => isoByMinute.memo(minute);
 
 function getStopName({ day: { feed } }: Run, row: number): string {
   return feed.stops[getStopIndex(feed.stopTimes, row)]?.name ?? '';

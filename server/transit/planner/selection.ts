@@ -1,9 +1,7 @@
-import { COMFORTABLE_SPARE_MIN } from '@dockward/core';
+import { COMFORTABLE_SPARE_MIN, MAX_RIDE_OPTIONS } from '@dockward/core';
 
 import type { Journey } from './journeys';
 import { getPenalty, toPoints } from './score';
-
-export const MAX_OPTIONS = 6;
 
 const getJourneyPenalty = ({ rides, walkMin }: Journey) => getPenalty(rides.length, walkMin);
 
@@ -31,7 +29,7 @@ function beatsWalking(journey: Journey, directWalkMin: number): boolean {
 }
 
 /**
- * Returns the latest `MAX_OPTIONS` useful journeys, among them the latest with `COMFORTABLE_SPARE_MIN` to spare.
+ * Returns the latest `MAX_RIDE_OPTIONS` useful journeys, among them the latest with `COMFORTABLE_SPARE_MIN` to spare.
  * `candidates` and the result are in descending order of departure.
  */
 export function selectJourneys(
@@ -44,8 +42,8 @@ export function selectJourneys(
     .filter((journey, _index, others) => !others.some((other) => isOutweighedBy(journey, other)))
     .filter((journey, _index, others) => !others.some((other) => isDominatedBy(journey, other)));
 
-  const selected = useful.slice(0, MAX_OPTIONS);
+  const selected = useful.slice(0, MAX_RIDE_OPTIONS);
   const comfortable = useful.find(({ arrivalMinute }) => deadlineMinute - arrivalMinute >= COMFORTABLE_SPARE_MIN);
-  if (comfortable && !selected.includes(comfortable)) selected[MAX_OPTIONS - 1] = comfortable;
+  if (comfortable && !selected.includes(comfortable)) selected[MAX_RIDE_OPTIONS - 1] = comfortable;
   return selected;
 }

@@ -1,7 +1,13 @@
-import { metresBetween, type Point } from '@dockward/core';
+import { inRegion, metresBetween, type Point } from '@dockward/core';
 
 import type { Footpath, TransferWalks } from '../timetable';
-import { createWalkEndpoint, estimateWalkMinutes, METRES_PER_DEGREE, type WalkEndpoint } from './walks';
+import {
+  createWalkEndpoint,
+  estimateWalkMinutes,
+  getLongitudeScale,
+  METRES_PER_DEGREE,
+  type WalkEndpoint,
+} from './walks';
 
 export const MAX_TRANSFER_WALK_M = 400;
 
@@ -15,11 +21,11 @@ export interface StopLocator {
 const toCell = (degrees: number) => Math.floor(degrees * CELLS_PER_DEGREE);
 const getCellKey = (row: number, column: number) => row * 360 * CELLS_PER_DEGREE + column;
 
-/** Indexes `stops` in a uniform grid. */
+/** Indexes `stops` in a uniform grid. No walk reaches a stop in open water or outside the region. */
 export function createStopLocator(stops: readonly Point[]): StopLocator {
   const cells = new Map<number, { stopIndex: number; endpoint: WalkEndpoint }[]>();
   stops.forEach((stop, stopIndex) => {
-    const endpoint = createWalkEndpoint(stop);
+    const endpoint = inRegion(stop) && createWalkEndpoint(stop);
     if (!endpoint) return;
     const key = getCellKey(toCell(stop.lat), toCell(stop.lon));
     const cell = cells.get(key) ?? [];
@@ -29,10 +35,10 @@ export function createStopLocator(stops: readonly Point[]): StopLocator {
 
   return {
     findFootpaths(point, maxMetres) {
-      const start = createWalkEndpoint(point);
+      const start = inRegion(point) && createWalkEndpoint(point);
       if (!start) return [];
       const latSpan = maxMetres / METRES_PER_DEGREE;
-      const lonSpan = Math.min(1, latSpan / Math.cos((point.lat * Math.PI) / 180));
+      const lonSpan = latSpan / getLongitudeScale(point.lat);
       const footpaths: Footpath[] = [];
       for (let row = toCell(point.lat - latSpan); row <= toCell(point.lat + latSpan); row++) {
         for (let column = toCell(point.lon - lonSpan); column <= toCell(point.lon + lonSpan); column++) {

@@ -22,7 +22,7 @@ export interface WalkEndpoint extends Point {
   pierM: number;
 }
 
-const getLongitudeScale = (lat: number) => Math.cos((lat * Math.PI) / 180);
+export const getLongitudeScale = (lat: number) => Math.cos((lat * Math.PI) / 180);
 
 /** Returns null for a point in open water. */
 export function createWalkEndpoint({ lat, lon }: Point): WalkEndpoint | null {
