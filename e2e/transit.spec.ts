@@ -67,3 +67,20 @@ test('West Seattle reaches the Seattle terminal by shuttle and water taxi', asyn
   await expect(page.getByRole('group', { name: /^12:25\sPM, Bus 773/ })).toBeVisible();
   await expect(page.getByRole('group', { name: /^12:40\sPM, Water taxi 973/ })).toBeVisible();
 });
+
+test('an armed reminder follows a new choice of connection', async ({ page, startApp }) => {
+  const ferries = createFullSailing(BAINBRIDGE, SEATTLE);
+  const app = await startApp({ ferries, seed: ['transit'], stored: TRANSIT_BY_DEFAULT });
+  await openSailingDetail(page, 'Bainbridge to Seattle', '1:30');
+  await getButton(page, 'Arm reminder').click();
+  await getButton(page, 'Arm it').click();
+  await expect(getButton(page, /^Armed.*12:21/)).toBeVisible();
+
+  await getButton(page, 'Transit options').click();
+  await getOptions(page).first().click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Armed.*12:41/)).toBeVisible();
+  await app.advanceTime(41);
+
+  await expect(page.getByRole('alert', { name: 'Notification' })).toContainText([/Time to leave.*leave by 12:46/]);
+});

@@ -9,7 +9,7 @@ export const transit = {
   line: { bus: 'Bus %{line}', rail: '%{line}', waterTaxi: 'Water taxi %{line}', walk: 'Walk all the way' },
   leaveAndArrive: 'leave %{leave}, arrive %{arrive}',
   walkTotal: '%{duration} walk',
-  transfers: { zero: 'Direct', one: '1 transfer', other: '%{count} transfers' },
+  transfers: { zero: 'Direct', one: '1\u00a0transfer', other: '%{count}\u00a0transfers' },
   spare: '%{duration} to spare',
   tightSpare: 'Only %{duration} to spare',
   noSpare: 'No time to spare',

@@ -11,7 +11,7 @@ export const transit: typeof english = {
   line: { bus: 'Autobús %{line}', rail: '%{line}', waterTaxi: 'Taxi acuático %{line}', walk: 'Todo a pie' },
   leaveAndArrive: 'salida %{leave}, llegada %{arrive}',
   walkTotal: '%{duration} a pie',
-  transfers: { zero: 'Directo', one: '1 transbordo', other: '%{count} transbordos' },
+  transfers: { zero: 'Directo', one: '1\u00a0transbordo', other: '%{count}\u00a0transbordos' },
   spare: '%{duration} de margen',
   tightSpare: 'Solo %{duration} de margen',
   noSpare: 'Sin margen',
