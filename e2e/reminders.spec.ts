@@ -99,7 +99,7 @@ test('a short swipe neither deletes nor opens the card, and a tap then edits the
   await getButton(page, 'Increase lead time').click();
   await getButton(page, 'Save').click();
 
-  await expect(getVisibleText(page, /Alert at 1:04.PM.*6.min lead/)).toBeVisible();
+  await expect(getVisibleText(page, /Alert at 1:04.PM.*6.min.lead/)).toBeVisible();
 });
 
 test('a cancellation names the next boat, and tapping it opens the sailing', async ({ page, startApp }) => {
@@ -122,6 +122,33 @@ test('an expired reminder can be armed again for tomorrow', async ({ page, start
 
   await expect(getCard(page, 'Tomorrow, 2:00.PM boat, Armed')).toBeVisible();
   await expect(getCard(page, 'Today')).toHaveCount(0);
+});
+
+test('a transit reminder follows an option chosen after arming', async ({ page, startApp }) => {
+  const ferries = scriptedFerries({ sailings: [{ from: BAINBRIDGE, at: inMinutes(90) }] });
+  const app = await startApp({ ferries, seed: ['transit'], stored: { settings: { defaultMode: 'transit' } } });
+  await openSailingDetail(page, 'Bainbridge to Seattle', '1:30');
+  await getButton(page, 'Arm reminder').click();
+  await getButton(page, 'Arm it').click();
+  await expect(getButton(page, /^Armed.*12:21/)).toBeVisible();
+
+  await getButton(page, 'Transit options').click();
+  await page.getByRole('radiogroup', { name: 'Choose your connection' }).getByRole('radio').last().click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^Armed.*12:01/)).toBeVisible();
+  await app.advanceTime(2);
+
+  await expect(getNotifications(page)).toHaveText([/Time to leave.*leave by 12:06.PM. Take bus 390/]);
+});
+
+test('erasing the install removes its reminders from the server', async ({ page, startApp }) => {
+  const app = await startWithReminder(page, startApp);
+  await openTab(page, 'Settings');
+
+  await getButton(page, 'Erase my data').click();
+  await getButton(page, 'Erase everything').click();
+
+  await expect.poll(() => listServerRows(app)).toEqual([]);
 });
 
 test.describe('with no push channel', () => {

@@ -56,8 +56,8 @@ const english: NoticeMessages = {
   },
   connections: {
     bus: (line) => `Take bus ${line}`,
-    rail: (line) => `Take the ${line}`,
-    waterTaxi: (line) => `Take the ${line}`,
+    rail: (line) => `Take the train (${line})`,
+    waterTaxi: (line) => `Take the water taxi (${line})`,
     walk: () => 'Walk to the terminal',
   },
   delay: (minutes) => `The boat is ${minutes} min late`,
@@ -104,8 +104,8 @@ const spanish: NoticeMessages = {
   },
   connections: {
     bus: (line) => `Toma el autobús ${line}`,
-    rail: (line) => `Toma el tren ${line}`,
-    waterTaxi: (line) => `Toma el ${line}`,
+    rail: (line) => `Toma el tren (${line})`,
+    waterTaxi: (line) => `Toma el taxi acuático (${line})`,
     walk: () => 'Camina a la terminal',
   },
   delay: (minutes) => `El barco lleva ${minutes} min de retraso`,
