@@ -30,6 +30,7 @@ import { Bulletins } from '../sailings/Bulletins';
 import { ScheduleErrors } from '../sailings/ScheduleErrors';
 import { TravelModeControl } from '../sailings/TravelModeControl';
 import { ConnectionCard } from '../transit/ConnectionCard';
+import { TransitCoverageBanner } from '../transit/TransitCoverageBanner';
 
 const UNREACHABLE_STATES = ['cancelled', 'departed', 'noCars', 'noConnection'];
 
@@ -66,6 +67,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
       <ArmReminder sailing={sailing} plan={plan} />
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
       {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
+      <TransitCoverageBanner travel={travel.data} />
       {upcoming.at(-1) === sailing && (
         <Banner tone="warning" icon="bedtime" title={t('odds.lastBoat.title')} body={t('odds.lastBoat.body')} />
       )}

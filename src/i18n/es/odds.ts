@@ -28,7 +28,7 @@ export const odds: typeof english = {
   forecastDetail: 'Es un pronóstico: de %{low} a %{high} min, 8 de cada 10 veces. No cambia tu hora de salir.',
   cancelledBody: 'El operador canceló esta salida.',
   departedAt: 'Salida: %{time}. Llegada a %{terminal}: %{arrival} aprox.',
-  noConnection: 'Sin conexión a tiempo',
+  noConnection: 'Nada llega a tiempo',
   noConnectionBody:
     'Ningún autobús, tren o taxi acuático llega desde tu punto de partida antes de que cierre el embarque.',
   noRoute: 'No hay camino a esta terminal',
