@@ -11,6 +11,7 @@ import { findExpiredFeeds } from './serviceDays';
 import { getDatasetDirectory, type ImportedSource, readTimetable } from './timetable';
 
 const POLL_INTERVAL_MS = 60_000;
+const CACHE_LIFETIME_MS = 60 * 60_000;
 
 export interface TransitPlanner {
   /** Rejects with a `Refusal` when the start is outside the region, or no timetable covers that day. */
@@ -75,7 +76,11 @@ export async function createTransit(
         findOptions(query.from, query.to, new Date(query.arriveBy), clock.now()),
       );
     },
-    jobs: [loader.reloadJob, { name: 'transit poll', everyMs: POLL_INTERVAL_MS, run: pollSources }],
+    jobs: [
+      loader.reloadJob,
+      { name: 'transit poll', everyMs: POLL_INTERVAL_MS, run: pollSources },
+      { name: 'transit cache', everyMs: CACHE_LIFETIME_MS, run: async () => loader.getData()?.planner.clearCaches() },
+    ],
     sources: getSources,
     close: refresher.close,
   };

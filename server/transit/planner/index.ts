@@ -35,6 +35,8 @@ type TransitPlan = Omit<TransitReply, 'asOf'>;
 export interface JourneyPlanner {
   /** Throws `timetable_expired` when it finds no option and an expired feed could have given one. */
   planJourneys(origin: Point, terminalId: number, arriveBy: Date, realtime?: RealtimeSnapshot): TransitPlan;
+  /** Frees the caches, which otherwise keep departed sailings until they are full. */
+  clearCaches(): void;
 }
 
 interface Target {
@@ -123,6 +125,9 @@ export function createJourneyPlanner({ sources, transferWalks }: Timetable): Jou
       const plan = planCache.get(key) ?? computePlan(origin, target);
       planCache.set(key, plan);
       return plan;
+    },
+    clearCaches() {
+      for (const cache of [walkCache, scanCache, planCache]) cache.clear();
     },
   };
 }
