@@ -14,6 +14,7 @@ defineLayoutTests('Saved places', async ({ page, t, startApp, clickButton, check
   await checkState('places', CABIN.label);
 
   await clickButton(t('places.list.delete', { name: LONG_NAMED_PLACE.label }));
+  await page.getByRole('dialog').waitFor();
   await checkState('delete-place', t('places.delete.body'));
 
   await clickButton(t('common.cancel'));
@@ -21,6 +22,7 @@ defineLayoutTests('Saved places', async ({ page, t, startApp, clickButton, check
   await page.getByRole('textbox').fill(HOME.label);
   await page.keyboard.press('Enter');
   await clickButton(t('common.close'));
+  await page.getByRole('dialog').waitFor();
   await checkState('rename-place', t('places.name.errors.duplicate'));
 });
 
@@ -39,10 +41,15 @@ defineLayoutTests('New place', async ({ page, t, startApp, clickButton, checkSta
   await page.getByRole('textbox').fill('40.7, -74.0');
   await checkState('search-outside', t('places.outsideRegion.title'));
 
+  await page.context().setOffline(true);
   await page.getByRole('textbox').fill('305 madison');
+  await checkState('search-offline', t('places.search.failed'));
+
+  await page.context().setOffline(false);
   await checkState('search-matches', '300 Madison St');
 
   await clickButton('300 Madison Ave N');
+  await page.getByRole('dialog').waitFor();
   await checkState('name-place', t('places.name.addTitle'));
 
   await clickButton(new RegExp(`^${t('common.close')}$`));
@@ -57,5 +64,6 @@ defineLayoutTests('Start point', async ({ page, t, startApp, clickButton, checkS
   await clickButton(/^1:00/);
   await clickButton(t('odds.changeStart'));
   await page.getByRole('radio', { name: t('places.start.device') }).click();
+  await page.getByRole('dialog').waitFor();
   await checkState('start-point-denied', t('places.start.denied.title'));
 });
