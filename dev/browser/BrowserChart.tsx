@@ -21,8 +21,16 @@ function moveCamera(map: maplibre.Map, target: CameraTarget, duration: number): 
 }
 
 /** The `ChartView` of the browser entry point: maplibre-gl in place of MapLibre Native. */
-export function BrowserChart(props: ChartViewProps) {
-  const { buildStyle, overlays, cameraTarget, cameraAnimationMs, onPress, onCameraIdle, onError } = props;
+export function BrowserChart({
+  buildStyle,
+  overlays,
+  initialCameraTarget,
+  cameraTarget,
+  cameraAnimationMs,
+  onPress,
+  onCameraIdle,
+  onError,
+}: ChartViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [assets, setAssets] = useState<ChartAssets>();
   const [loadedMap, setLoadedMap] = useState<maplibre.Map>();
@@ -48,7 +56,7 @@ export function BrowserChart(props: ChartViewProps) {
     });
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
-    moveCamera(map, cameraTarget, 0);
+    moveCamera(map, initialCameraTarget, 0);
     map.on('style.load', () => {
       for (const { name, bitmap } of images) map.addImage(name, bitmap);
       for (const { id, data, layers } of overlays) {

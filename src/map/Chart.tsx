@@ -59,6 +59,7 @@ export function Chart({ label, camera, overlays, onPress, onCameraIdle, children
               key={theme.id}
               buildStyle={(urls) => buildChartStyle(urls, theme.palette, theme.textScale)}
               overlays={overlays}
+              initialCameraTarget={camera.initialTarget}
               cameraTarget={camera.target}
               cameraAnimationMs={isMotionReduced ? 0 : CAMERA_ANIMATION_MS}
               onPress={onPress}

@@ -10,7 +10,7 @@ export function ChartAttribution() {
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <Text color="muted" centered style={styles.text}>
+      <Text color="muted" centered maxFontSizeMultiplier={1.5} style={styles.text}>
         {t('fleet.chart.attribution')}
       </Text>
     </View>

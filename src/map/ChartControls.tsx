@@ -20,22 +20,34 @@ export function ChartControls({ camera }: { camera: CameraController }) {
   const { height, fontScale } = useWindowDimensions();
   const flexDirection = height / fontScale >= MIN_HEIGHT_FOR_COLUMN ? 'column' : 'row';
   return (
-    <View style={[styles.controls, { flexDirection }]}>
-      {riderPosition && (
-        <Card flush>
-          <IconButton
-            icon="my-location"
-            label={t('fleet.chart.showPosition')}
-            onPress={() => camera.moveTo({ center: toLngLat(riderPosition), zoom: RIDER_ZOOM })}
-          />
+    <View style={styles.container}>
+      <View style={[styles.controls, { flexDirection }]}>
+        {riderPosition && (
+          <Card flush>
+            <IconButton
+              icon="my-location"
+              label={t('fleet.chart.showPosition')}
+              onPress={() => camera.moveTo({ center: toLngLat(riderPosition), zoom: RIDER_ZOOM })}
+            />
+          </Card>
+        )}
+        <Card flush style={{ flexDirection }}>
+          <IconButton icon="add" color="text" label={t('fleet.chart.zoomIn')} onPress={() => camera.zoomBy(1)} />
+          <IconButton icon="remove" color="text" label={t('fleet.chart.zoomOut')} onPress={() => camera.zoomBy(-1)} />
         </Card>
-      )}
-      <Card flush style={{ flexDirection }}>
-        <IconButton icon="add" color="text" label={t('fleet.chart.zoomIn')} onPress={() => camera.zoomBy(1)} />
-        <IconButton icon="remove" color="text" label={t('fleet.chart.zoomOut')} onPress={() => camera.zoomBy(-1)} />
-      </Card>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ controls: { alignSelf: 'flex-end', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  // Takes only the space that is left, so that with large text the buttons give way to their siblings.
+  container: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  controls: { gap: spacing.sm },
+});

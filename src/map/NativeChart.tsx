@@ -19,8 +19,16 @@ const STYLE_IMAGES = Object.fromEntries(Object.entries(HULL_IMAGES).map(([name, 
 const HITBOX = { top: HIT_SLOP, right: HIT_SLOP, bottom: HIT_SLOP, left: HIT_SLOP };
 
 /** The `ChartView` of the phone app. */
-export function NativeChart(props: ChartViewProps) {
-  const { buildStyle, overlays, cameraTarget, cameraAnimationMs, onPress, onCameraIdle, onError } = props;
+export function NativeChart({
+  buildStyle,
+  overlays,
+  initialCameraTarget,
+  cameraTarget,
+  cameraAnimationMs,
+  onPress,
+  onCameraIdle,
+  onError,
+}: ChartViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [style, setStyle] = useState<StyleSpecification>();
   const [isLoaded, setIsLoaded] = useState(false);
@@ -62,7 +70,7 @@ export function NativeChart(props: ChartViewProps) {
     >
       <Camera
         ref={cameraRef}
-        initialViewState={cameraTarget}
+        initialViewState={initialCameraTarget}
         minZoom={CAMERA_ZOOM.min}
         maxZoom={CAMERA_ZOOM.max}
         maxBounds={CHART_BOUNDS}

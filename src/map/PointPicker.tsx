@@ -65,5 +65,5 @@ export function PointPicker({ initial, onChange }: Props) {
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none', paddingBottom: PIN_TIP_OFFSET * 2 },
-  controls: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  controls: { flex: 1, padding: spacing.md, pointerEvents: 'box-none' },
 });

@@ -1,9 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { clampZoom } from './geometry';
 import type { CameraPosition, CameraTarget } from '../services/chart';
 
 export interface CameraController {
+  /** Where a newly mounted view starts: the last reported position, if there is one. */
+  initialTarget: CameraTarget;
   target: CameraTarget;
   moveTo(target: CameraTarget): void;
   /** Does nothing until the chart has reported its position. */
@@ -12,20 +14,20 @@ export interface CameraController {
 }
 
 /** The camera state of one `Chart`. */
-export function useCamera(initialTarget: CameraTarget): CameraController {
-  const [target, moveTo] = useState(initialTarget);
-  const zoomRef = useRef<number>(null);
+export function useCamera(defaultTarget: CameraTarget): CameraController {
+  const [target, setTarget] = useState(defaultTarget);
+  const [position, setPosition] = useState<CameraPosition>();
   return {
+    initialTarget: position ?? defaultTarget,
     target,
-    moveTo,
+    moveTo: setTarget,
     zoomBy(levels) {
-      if (zoomRef.current === null) return;
-      // Stored immediately, so that presses during the animation add up.
-      zoomRef.current = clampZoom(zoomRef.current + levels);
-      moveTo({ zoom: zoomRef.current });
+      if (!position) return;
+      const zoom = clampZoom(position.zoom + levels);
+      // Stored immediately, so that presses during the animation accumulate.
+      setPosition({ ...position, zoom });
+      setTarget({ zoom });
     },
-    recordPosition({ zoom }) {
-      zoomRef.current = zoom;
-    },
+    recordPosition: setPosition,
   };
 }

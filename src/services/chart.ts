@@ -52,6 +52,8 @@ export interface ChartViewProps {
   /** Builds the base style. To change the style, remount the view. */
   buildStyle(urls: ChartAssetUrls): StyleSpecification;
   overlays: ChartOverlay[];
+  /** Read on mount only. */
+  initialCameraTarget: CameraTarget;
   /** The camera moves whenever this is a new object. */
   cameraTarget: CameraTarget;
   cameraAnimationMs: number;

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { HULL_IMAGES } from '../../../src/map/chartAssets';
 import { FONTS } from '../../../src/map/constants';
-import { openTab, press, renderApp } from '../../support/app';
+import { useSettingsStore } from '../../../src/store/settings';
+import { flushUpdates, openTab, press, renderApp } from '../../support/app';
 import {
   emitChartEvent,
   getCameraStops,
@@ -68,6 +69,18 @@ test('uses the night palette in the dark theme', async () => {
   await mountChart({ stored: { settings: { theme: 'dark' } } });
 
   expect(getStyle().layers[0].paint['background-color']).toBe('#06111c');
+});
+
+test('a theme change restores the last camera position', async () => {
+  await mountChart();
+  await moveChart({ lat: 47.8, lon: -122.4 }, 12);
+  await press('Zoom in');
+
+  act(() => void useSettingsStore.setState({ theme: 'dark' }));
+  await flushUpdates();
+  await layOutChart();
+
+  expect(getNativeViews(/Camera/)[0].props.initialViewState).toEqual({ center: [-122.4, 47.8], zoom: 13 });
 });
 
 test('shows the attribution and the navigation warning', async () => {

@@ -1,5 +1,3 @@
-import type { Vessel } from '@dockward/core';
-
 import { groupVessels } from './routeFilter';
 import type { LiveMap } from './useLiveMap';
 import { VesselRow } from './VesselRow';
@@ -11,7 +9,7 @@ import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 
 /** The vessels on the chart, grouped by route. It is the chart's equivalent for screen readers, and its legend. */
-export function FleetList({ map, onSelect }: { map: LiveMap; onSelect(vessel: Vessel): void }) {
+export function FleetList({ map }: { map: LiveMap }) {
   const i18n = useI18n();
   const { feed, vessels, selectedVessel, now } = map;
   if (!feed.data && !feed.errorCode) return <Skeleton height={60} count={4} />;
@@ -33,7 +31,7 @@ export function FleetList({ map, onSelect }: { map: LiveMap; onSelect(vessel: Ve
             vessel={vessel}
             now={now}
             isSelected={vessel === selectedVessel}
-            onPress={() => onSelect(vessel)}
+            onPress={() => map.focusVessel(vessel)}
           />
         ))}
       </ListCard>

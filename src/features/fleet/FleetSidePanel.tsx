@@ -32,7 +32,7 @@ export function FleetSidePanel({ map }: { map: LiveMap }) {
         )}
       </View>
       <ScrollView contentContainerStyle={styles.list}>
-        <FleetList map={map} onSelect={map.focusVessel} />
+        <FleetList map={map} />
       </ScrollView>
     </View>
   );

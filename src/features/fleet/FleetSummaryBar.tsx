@@ -1,6 +1,4 @@
-import type { Vessel } from '@dockward/core';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FleetList } from './FleetList';
 import { FleetSummary } from './FleetSummary';
@@ -9,24 +7,22 @@ import { useI18n } from '../../hooks/useI18n';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Column } from '../../ui/Column';
 import { Sheet } from '../../ui/Sheet';
+
+/** Below this window height, divided by the text scale, the summary would cover most of the chart and is omitted. */
+const MIN_HEIGHT_FOR_SUMMARY = 400;
 
 /** The fleet summary on narrow screens, with a button that opens the fleet list in a sheet. */
 export function FleetSummaryBar({ map }: { map: LiveMap }) {
   const { t } = useI18n();
-  const [isListOpen, setIsListOpen] = useState(false);
-
-  function selectVessel(vessel: Vessel) {
-    setIsListOpen(false);
-    map.focusVessel(vessel);
-  }
-
+  const { isListOpen, setIsListOpen } = map;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_SUMMARY;
   return (
-    <Card flush style={styles.bar}>
-      <Column fill>
+    <Card flush style={isCompact ? styles.compactBar : styles.bar}>
+      {!isCompact && <ScrollView alwaysBounceVertical={false} style={styles.summary} contentContainerStyle={styles.summaryContent}>
         <FleetSummary map={map} />
-      </Column>
+      </ScrollView>}
       <Button
         variant="text"
         icon="format-list-bulleted"
@@ -36,7 +32,7 @@ export function FleetSummaryBar({ map }: { map: LiveMap }) {
       />
       {isListOpen && (
         <Sheet title={t('fleet.list.title')} onClose={() => setIsListOpen(false)}>
-          <FleetList map={map} onSelect={selectVessel} />
+          <FleetList map={map} />
         </Sheet>
       )}
     </Card>
@@ -44,7 +40,11 @@ export function FleetSummaryBar({ map }: { map: LiveMap }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { flex: 1, alignSelf: 'stretch' },
+  summaryContent: { flexGrow: 1, justifyContent: 'center' },
+  compactBar: { alignSelf: 'flex-end', paddingHorizontal: spacing.sm },
   bar: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 62,

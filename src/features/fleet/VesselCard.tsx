@@ -2,7 +2,6 @@ import { isStale, type Vessel } from '@dockward/core';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CrossingProgress } from './CrossingProgress';
-import { HullIcon } from './HullIcon';
 import { NextSailingButton } from './NextSailingButton';
 import { MAX_CARD_HEIGHT_RATIO } from './useCameraPadding';
 import { VesselReadouts } from './VesselReadouts';
@@ -42,7 +41,6 @@ export function VesselCard({ vessel, now, onClose }: Props) {
     <Card flush role="group" aria-label={vessel.name} style={[styles.card, { maxHeight }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Row style={styles.header}>
-          <HullIcon vessel={vessel} now={now} />
           <Column fill>
             <Row wrap>
               <Text variant="title" role="heading">

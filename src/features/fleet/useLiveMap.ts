@@ -21,6 +21,9 @@ export interface LiveMap {
   /** The vessels that pass `filter`. */
   vessels: Vessel[];
   selectedVessel: Vessel | undefined;
+  /** Whether the fleet list's sheet is open. Wide screens always show the list. */
+  isListOpen: boolean;
+  setIsListOpen(isOpen: boolean): void;
   /** Applies `filter` and frames its routes. */
   applyFilter(filter: RouteFilter): void;
   /** Selects `vessel` and zooms to it, clearing a filter that would hide it. */
@@ -37,6 +40,7 @@ export function useLiveMap(): LiveMap {
   const camera = useCamera({ bounds: getFilterBounds('all'), padding: padding.route });
   const [filter, setFilter] = useState<RouteFilter>('all');
   const [selectedId, setSelectedId] = useState<number | null>(null);
+  const [isListOpen, setIsListOpen] = useState(false);
   const vessels = useMemo(() => filterVessels(feed.data?.vessels ?? [], filter), [feed.data, filter]);
 
   function getVesselTarget(vessel: Vessel) {
@@ -50,6 +54,8 @@ export function useLiveMap(): LiveMap {
     filter,
     vessels,
     selectedVessel: vessels.find(({ id }) => id === selectedId),
+    isListOpen,
+    setIsListOpen,
     applyFilter(nextFilter) {
       setFilter(nextFilter);
       setSelectedId(null);
@@ -58,6 +64,7 @@ export function useLiveMap(): LiveMap {
     focusVessel(vessel) {
       if (!vessels.some(({ id }) => id === vessel.id)) setFilter('all');
       setSelectedId(vessel.id);
+      setIsListOpen(false);
       camera.moveTo({ ...getVesselTarget(vessel), zoom: VESSEL_ZOOM });
     },
     clearSelection: () => setSelectedId(null),
