@@ -107,7 +107,7 @@ test('with the vessel feed down, the last positions stay under an error until Re
   app.server.operator.setFault('vessellocations', 'fail');
   await app.advanceTime(4);
 
-  const error = page.getByRole('alert').filter({ hasText: 'Boat positions unavailable' });
+  const error = page.getByRole('alert').filter({ hasText: 'No live positions' });
   await expect(error).toBeVisible();
   expect(await locateLateHull(page)).toEqual(lastPosition);
 

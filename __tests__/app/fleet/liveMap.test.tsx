@@ -35,7 +35,7 @@ const SAMISH = createVessel({
 });
 const CHELAN = createVessel({ id: 2, name: 'Chelan', inService: false, nextSailingId: null, lon: -122.51 });
 const FLEET = [CHELAN, SAMISH, SPOKANE, WENATCHEE];
-const ERROR_TITLE = 'Boat positions unavailable';
+const ERROR_TITLE = 'No live positions';
 
 async function openMap(options) {
   const app = await renderApp({ feeds: { getVessels: async () => createVesselsReply(FLEET) }, ...options });

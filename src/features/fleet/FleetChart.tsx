@@ -11,7 +11,7 @@ import { Chart } from '../../map/Chart';
 import { buildRiderOverlay } from '../../map/riderOverlay';
 import { useChartTheme } from '../../map/useChartTheme';
 import { useRiderPosition } from '../../map/useRiderPosition';
-import { spacing } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { OfflineBanner } from '../../ui/OfflineBanner';
 import { PanelError } from '../../ui/PanelError';
 
@@ -39,23 +39,20 @@ export function FleetChart({ map, children }: PropsWithChildren<{ map: LiveMap }
       overlays={overlays}
       onPress={map.handleChartPress}
     >
-      <View style={[styles.top, { paddingTop: top }]}>
-        {feed.data && <OfflineBanner asOf={feed.data.source.fetchedAt ?? feed.data.asOf} />}
+      <View style={{ marginTop: top + spacing.sm }}>
+        <RouteFilterChips value={filter} onChange={map.applyFilter} />
       </View>
-      <RouteFilterChips value={filter} onChange={map.applyFilter} />
-      {feed.errorCode && (
-        <ScrollView alwaysBounceVertical={false} style={styles.error}>
-          <PanelError title={i18n.t('fleet.unavailable')} feed={feed} />
-        </ScrollView>
-      )}
+      <ScrollView alwaysBounceVertical={false} style={styles.notices}>
+        {feed.data && <OfflineBanner asOf={feed.data.source.fetchedAt ?? feed.data.asOf} />}
+        <PanelError title={i18n.t('fleet.unavailable')} feed={feed} />
+      </ScrollView>
       <View style={styles.bottom}>{children}</View>
     </Chart>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { marginBottom: spacing.sm },
-  error: { flexGrow: 0, marginTop: spacing.sm, marginHorizontal: spacing.md },
+  notices: { flexGrow: 0, borderRadius: radius.card, marginTop: spacing.sm, marginHorizontal: spacing.md },
   bottom: {
     flexGrow: 1,
     flexShrink: 1,

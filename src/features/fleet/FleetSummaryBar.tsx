@@ -20,9 +20,11 @@ export function FleetSummaryBar({ map }: { map: LiveMap }) {
   const isCompact = height / fontScale < MIN_HEIGHT_FOR_SUMMARY;
   return (
     <Card flush style={isCompact ? styles.compactBar : styles.bar}>
-      {!isCompact && <ScrollView alwaysBounceVertical={false} style={styles.summary} contentContainerStyle={styles.summaryContent}>
-        <FleetSummary map={map} />
-      </ScrollView>}
+      {!isCompact && (
+        <ScrollView alwaysBounceVertical={false} style={styles.summary} contentContainerStyle={styles.summaryContent}>
+          <FleetSummary map={map} />
+        </ScrollView>
+      )}
       <Button
         variant="text"
         icon="format-list-bulleted"

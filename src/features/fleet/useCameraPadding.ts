@@ -3,9 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsWide } from '../../hooks/useIsWide';
 import type { Padding } from '../../services/chart';
+import { useConnectionStore } from '../../store/connection';
 
 /** The space that each floating part needs, margins included, in points. */
 const FILTER_INSET = 88;
+const OFFLINE_BANNER_INSET = 40;
 const SUMMARY_INSET = 116;
 const CARD_INSET = 320;
 const EDGE_INSET = 48;
@@ -19,7 +21,8 @@ export const MAX_CARD_HEIGHT_RATIO = 0.55;
 export function useCameraPadding(): { route: Padding; vessel: Padding } {
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
-  const top = Math.round(useSafeAreaInsets().top) + FILTER_INSET;
+  const isOnline = useConnectionStore((state) => state.isOnline);
+  const top = Math.round(useSafeAreaInsets().top) + FILTER_INSET + (isOnline ? 0 : OFFLINE_BANNER_INSET);
   const cardInset = Math.min(CARD_INSET, Math.round(height * MAX_CARD_HEIGHT_RATIO));
   return {
     route: {

@@ -1,5 +1,5 @@
 export const fleet = {
-  unavailable: 'Boat positions unavailable',
+  unavailable: 'No live positions',
   vesselNotFound: 'That boat is not reporting its position.',
   filterLabel: 'Filter by route',
   groups: { all: 'All routes', other: 'Other routes', outOfService: 'Out of service' },

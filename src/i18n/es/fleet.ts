@@ -1,7 +1,7 @@
 import type { fleet as english } from '../en/fleet';
 
 export const fleet: typeof english = {
-  unavailable: 'Posiciones no disponibles',
+  unavailable: 'Sin posiciones en vivo',
   vesselNotFound: 'Ese barco no está enviando su posición.',
   filterLabel: 'Filtrar por ruta',
   groups: { all: 'Todas las rutas', other: 'Otras rutas', outOfService: 'Fuera de servicio' },
