@@ -46,6 +46,8 @@ async function checkViewports(page, label) {
 }
 
 async function checkScreen(page, label) {
+  // react-native-web sets the dialog role only after a modal's fade-in.
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
