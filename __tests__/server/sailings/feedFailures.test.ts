@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { startScriptedServer } from './scriptedServer';
 import { inMinutes } from '../../../dev/fixtures/rows';
 
@@ -45,6 +47,16 @@ test('a sailing keeps its delay but is untracked once the vessel feed has been d
   await server.step(6);
 
   expect(await server.fetchSailings()).toMatchObject([{ tracked: false, departed: false, delay: { minutes: 7 } }]);
+});
+
+test('a count is served while the other feeds are still hanging', async () => {
+  const server = await startScriptedServer(script, { operatorTimeoutMs: 600_000 });
+  for (const name of ['timetable', 'vessels', 'bulletins']) server.operator.setFault(FEED_PATHS[name], 'hang');
+
+  server.tick(server.clock.advance(5));
+  while ((await server.fetchDay()).sources.space.fetchedAt !== inMinutes(5)) await setTimeout(10);
+
+  expect(await server.fetchSailings()).toMatchObject([{ spacesUpdatedAt: inMinutes(5) }]);
 });
 
 test('a request causes no call to the operator', async () => {
