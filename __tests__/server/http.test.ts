@@ -31,3 +31,32 @@ test('a caller past the rate limit gets 429 and is told when to return', async (
   expect([third.statusCode, third.json().error.code]).toEqual([429, 'rate_limited']);
   expect(Number(third.headers['retry-after'])).toBeGreaterThan(0);
 });
+
+test('a trailing slash is ignored', async () => {
+  expect((await (await startServer()).get('/sailings/?route=sea-bi')).statusCode).toBe(200);
+});
+
+describe('/openapi.json', () => {
+  const fetchPaths = async () => (await (await startServer()).get('/openapi.json')).json().paths;
+  const listOperations = (paths) =>
+    Object.keys(paths).flatMap((path) => Object.keys(paths[path]).map((method) => ({ path, ...paths[path][method] })));
+
+  test('requires the install secret on exactly the reminder calls', async () => {
+    const operations = listOperations(await fetchPaths());
+    expect(operations.filter(({ security }) => security)).toEqual(
+      operations.filter(({ path }) => path.startsWith('/reminders')),
+    );
+  });
+
+  test('gives every call the error shape', async () => {
+    for (const { responses } of listOperations(await fetchPaths())) {
+      expect(responses.default.content['application/json'].schema.required).toEqual(['error']);
+    }
+  });
+
+  test('describes the replies that are not JSON', async () => {
+    const paths = await fetchPaths();
+    expect(paths['/cameras/{id}/image'].get.responses[200].content).toHaveProperty(['image/jpeg']);
+    expect(paths['/reminders/{id}'].delete.responses[204]).not.toHaveProperty('content');
+  });
+});

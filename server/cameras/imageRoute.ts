@@ -1,4 +1,5 @@
 import { CameraImageParams, CameraImageQuery, Refusal } from '@dockward/core';
+import { z } from 'zod';
 
 import type { CameraCache } from './cache';
 import type { Api } from '../http/api';
@@ -11,6 +12,10 @@ export function registerImageRoute(api: Api, cache: CameraCache): void {
     description: 'The latest JPEG image of a camera.',
     params: CameraImageParams,
     querystring: CameraImageQuery,
+    response: {
+      200: { content: { 'image/jpeg': { schema: z.unknown().meta({ type: 'string', format: 'binary' }) } } },
+      304: z.undefined(),
+    },
   };
 
   api.get('/cameras/:id/image', { ...PREBUILT_ROUTE, schema }, (request, reply) => {

@@ -15,6 +15,7 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validation) return new Refusal('bad_request', namedFields(error));
   if (error.statusCode === 413) return new Refusal('too_large', `The body is over ${BODY_LIMIT_BYTES} bytes.`);
+  if (error.statusCode === 415) return new Refusal('bad_request', 'Content-Type: expected application/json');
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);
   if (isOutage(error)) return new Refusal('unavailable', 'The database is not answering. Try again shortly.');
   return new Refusal('internal', 'Something went wrong on the server.');
@@ -25,5 +26,6 @@ export function sendError(error: FastifyError | Refusal, request: FastifyRequest
   const { code, message } = asRefusal(error);
   // The route's pattern and the stack only: the URL and a query's details can hold a rider's position.
   if (code === 'internal') request.log.error({ route: request.routeOptions.url, stack: error.stack }, 'Request failed');
+  if (code === 'unauthorized') void reply.header('www-authenticate', 'Bearer');
   void reply.code(ERROR_STATUS[code]).send({ error: { code, message } } satisfies ErrorReply);
 }

@@ -7,8 +7,10 @@ import { z } from 'zod';
 import { armReminder, deleteReminder, eraseDevice, listReminders, updateReminder } from './commands';
 import type { ReminderContext } from './records';
 import type { Api } from '../http/api';
+import { INSTALL_SECRET_SECURITY } from '../http/openApi';
 
 const IdParams = z.object({ id: z.string() });
+const NoContent = z.undefined();
 const DeviceQuery = z.object({
   device: z
     .string('expected the SHA-256 of the install secret, in hex')
@@ -37,9 +39,11 @@ async function onRequest(request: FastifyRequest, reply: FastifyReply): Promise<
 }
 
 export function registerReminderRoutes(api: Api, context: ReminderContext): void {
+  const security = INSTALL_SECRET_SECURITY;
+
   api.post(
     '/reminders',
-    { onRequest, schema: { body: ReminderRequest, response: { 200: Reminder, 201: Reminder } } },
+    { onRequest, schema: { security, body: ReminderRequest, response: { 200: Reminder, 201: Reminder } } },
     async (request, reply) => {
       const { reminder, isNew } = await armReminder(context, authenticateDevice(request), request.body);
       return reply.code(isNew ? 201 : 200).send(reminder);
@@ -48,24 +52,32 @@ export function registerReminderRoutes(api: Api, context: ReminderContext): void
 
   api.get(
     '/reminders',
-    { onRequest, schema: { querystring: DeviceQuery.partial(), response: { 200: RemindersReply } } },
+    { onRequest, schema: { security, querystring: DeviceQuery.partial(), response: { 200: RemindersReply } } },
     async (request) => ({ reminders: await listReminders(context, authenticateDevice(request, request.query.device)) }),
   );
 
   api.patch(
     '/reminders/:id',
-    { onRequest, schema: { params: IdParams, body: ReminderPatch, response: { 200: Reminder } } },
+    { onRequest, schema: { security, params: IdParams, body: ReminderPatch, response: { 200: Reminder } } },
     (request) => updateReminder(context, authenticateDevice(request), request.params.id, request.body),
   );
 
-  api.delete('/reminders/:id', { onRequest, schema: { params: IdParams } }, async (request, reply) => {
-    await deleteReminder(context, authenticateDevice(request), request.params.id);
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/reminders/:id',
+    { onRequest, schema: { security, params: IdParams, response: { 204: NoContent } } },
+    async (request, reply) => {
+      await deleteReminder(context, authenticateDevice(request), request.params.id);
+      return reply.code(204).send();
+    },
+  );
 
   // `device` is required here, so that a DELETE with a missing id cannot erase everything.
-  api.delete('/reminders', { onRequest, schema: { querystring: DeviceQuery } }, async (request, reply) => {
-    await eraseDevice(context, authenticateDevice(request, request.query.device));
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/reminders',
+    { onRequest, schema: { security, querystring: DeviceQuery, response: { 204: NoContent } } },
+    async (request, reply) => {
+      await eraseDevice(context, authenticateDevice(request, request.query.device));
+      return reply.code(204).send();
+    },
+  );
 }
