@@ -27,7 +27,7 @@ import {
   type TripEstimate,
 } from '@dockward/core';
 
-import { evaluateReminders, getDeviceUsage } from './evaluate';
+import { evaluateReminders, getDeviceUsage, isStatusOutdated, listOpenTargets } from './evaluate';
 import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord, ReminderSettings } from './records';
 import {
   findNotices,
@@ -135,7 +135,8 @@ export async function armReminder(
     bufferMin: request.bufferMin ?? DEFAULT_BUFFER_MIN,
     language: request.language ?? 'en',
     hour12: request.hour12 ?? true,
-    pushToken: request.pushToken ?? null,
+    // Without a channel the token is dropped, so that the phone schedules the notices instead of awaiting a push.
+    pushToken: context.hasPushChannel ? (request.pushToken ?? null) : null,
   };
   const estimate = await fetchEstimate(context, sailingId, settings);
 
@@ -191,24 +192,29 @@ export async function updateReminder(
   });
 }
 
-/** Ordered by scheduled departure. */
+/**
+ * Lists the device's reminders by scheduled departure, after advancing any outdated one. A status left from the last
+ * sweep would project no "Time to leave" after a new delay, and the phone would remove its scheduled alert.
+ */
 export function listReminders({ db, board, clock }: ReminderContext, deviceId: string): Promise<Reminder[]> {
-  // One snapshot, so that no notice appears both as upcoming and as issued.
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (transaction) => {
-      const [device] = await loadDevices(transaction, selectDevices(transaction).where('id', '=', deviceId));
-      if (!device) return [];
-      const notices = await findNotices(
-        transaction,
-        device.reminders.map(({ id }) => id),
-      );
-      const now = clock.now();
-      return device.reminders
-        .map((reminder) => serializeReminder(board, { device, reminder, notices }, now))
-        .sort((a, b) => epochMs(a.scheduledDepart) - epochMs(b.scheduledDepart));
-    });
+  return db.transaction().execute(async (transaction) => {
+    const [device] = await loadDevices(transaction, selectDevices(transaction).where('id', '=', deviceId).forUpdate());
+    if (!device) return [];
+    const storedNotices = await findNotices(
+      transaction,
+      device.reminders.map(({ id }) => id),
+    );
+
+    // Nothing is awaited between evaluating and serializing, so that both read the same board.
+    const now = clock.now();
+    const outdated = listOpenTargets([device]).filter((target) => isStatusOutdated(board, target, now));
+    const changes = evaluateReminders(board, outdated, now);
+    const notices = [...storedNotices, ...changes.notices];
+    const reminders = device.reminders.map((reminder) => serializeReminder(board, { device, reminder, notices }, now));
+
+    await saveChanges(transaction, changes, now);
+    return reminders.sort((a, b) => epochMs(a.scheduledDepart) - epochMs(b.scheduledDepart));
+  });
 }
 
 function runWithDeviceLock(

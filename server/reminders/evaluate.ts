@@ -35,6 +35,12 @@ export interface EvaluationTarget {
   travel: Travel | null;
 }
 
+export function listOpenTargets(devices: DeviceRecord[]): EvaluationTarget[] {
+  return devices.flatMap((device) =>
+    device.reminders.filter(({ endedAt }) => !endedAt).map((reminder) => ({ device, reminder, travel: null })),
+  );
+}
+
 // A whole batch is evaluated at one instant.
 const serviceDayByTime = new LRUCache<number, { date: string; end: Date }>({
   max: 8,
@@ -117,6 +123,13 @@ export function computeTransition(board: SailingBoard, target: EvaluationTarget,
     ? evaluateTrip(status.estimate, { sailing, mode, bufferMin }, travel, now)
     : evaluateUnknownSailing(status.estimate, now);
   return advanceReminder(reminder, evaluation, getDeviceUsage(device, reminder.id, now), now);
+}
+
+/** Whether evaluating `target` at `now` would change its state or its leave-by. */
+export function isStatusOutdated(board: SailingBoard, target: EvaluationTarget, now: Date): boolean {
+  const stored = target.reminder.status;
+  const { state, estimate } = computeTransition(board, target, now).status;
+  return state !== stored.state || estimate.leaveBy !== stored.estimate.leaveBy;
 }
 
 /** Advances each target to `now`, updating its records in place, and returns the writes that persist the result. */

@@ -19,7 +19,12 @@ const RETENTION_HOURS = 96;
 
 /** A sweep can take many seconds, so these jobs read `base.clock` for each batch instead of using their start time. */
 export function createReminders(base: Base, sources: ReminderSources, push?: PushChannel): Subject {
-  const context: ReminderContext = { ...base, ...sources, db: base.db.withTables<ReminderTables>() };
+  const context: ReminderContext = {
+    ...base,
+    ...sources,
+    db: base.db.withTables<ReminderTables>(),
+    hasPushChannel: push !== undefined,
+  };
   const outbox = push && createOutbox(context, push);
   const shutdown = new AbortController();
 

@@ -101,4 +101,5 @@ export interface ReminderSources {
 
 export interface ReminderContext extends ReminderSources, Omit<Base, 'db'> {
   db: ReminderDatabase;
+  hasPushChannel: boolean;
 }

@@ -70,7 +70,7 @@ export function serializeReminder(
     leaveEarlyAt: estimate.leaveEarly && pacificIso(estimate.leaveEarly.at),
     scheduledDepart: estimate.scheduledDepart,
     delayMin: estimate.delayMin,
-    percent: estimate.percent,
+    percent: status.state === 'cancelled' ? 0 : estimate.percent,
     timeOnly: estimate.timeOnly,
     obstacle: estimate.obstacle,
     staleSince: staleSince && pacificIso(staleSince),

@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import { getNextDueTime, sailingStatus, type Travel, type TravelMode } from '@dockward/core';
 import { sql } from 'kysely';
 
-import { evaluateReminders, type EvaluationTarget } from './evaluate';
-import type { DeviceRecord, ReminderContext, ReminderRecord } from './records';
+import { evaluateReminders, listOpenTargets } from './evaluate';
+import type { ReminderContext, ReminderRecord } from './records';
 import { findReminders, loadDevices, saveChanges, selectDevices } from './repository';
 import { TIMED_OUT, waitWithTimeout } from './timeout';
 import { fetchTravel, getTravelKey, LOOKUP_TIMEOUT_MS } from './travel';
@@ -37,12 +37,6 @@ function createTravelLookup(context: ReminderContext): (reminder: ReminderRecord
 
 function getLookupKey(reminder: ReminderRecord): string {
   return `${reminder.id}|${getTravelKey(reminder)}`;
-}
-
-function listOpenTargets(devices: DeviceRecord[]): EvaluationTarget[] {
-  return devices.flatMap((device) =>
-    device.reminders.filter(({ endedAt }) => !endedAt).map((reminder) => ({ device, reminder, travel: null })),
-  );
 }
 
 /** Re-evaluates every open reminder on fresh travel times. Lookups happen before any lock is taken. */

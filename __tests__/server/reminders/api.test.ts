@@ -2,7 +2,9 @@ import { Refusal } from '@dockward/core';
 import fc from 'fast-check';
 
 import { aBus, aSailing, inMinutes } from '../../../dev/fixtures/rows';
+import { createReminderServer } from '../../../dev/server/push/reminderServer';
 import { createClient, getErrorSummary, REQUEST, SAILING, startReminderServer } from '../../support/reminderServer';
+import { closeAfterTest } from '../../support/server';
 
 let server;
 beforeEach(async () => {
@@ -21,6 +23,12 @@ describe('POST /reminders', () => {
       createdAt: inMinutes(0),
     });
     expect(await server.listReminders()).toEqual([response.json()]);
+  });
+
+  test('drops the token when the server has no push channel', async () => {
+    const { api } = closeAfterTest(await createReminderServer(server.database.db, server.clock, [SAILING]));
+
+    expect((await createClient(api).armReminder()).json()).toMatchObject({ state: 'armed', pushToken: null });
   });
 
   test('stores the origin at 3 decimals', async () => {
@@ -224,5 +232,37 @@ describe('access', () => {
 
   test('a body over the size limit answers 413', async () => {
     expect(getErrorSummary(await server.armReminder({ pushToken: 'x'.repeat(17_000) }))).toEqual([413, 'too_large']);
+  });
+});
+
+describe('request headers', () => {
+  const createHeaders = (contentType) => ({ authorization: `Bearer ${server.secret}`, 'content-type': contentType });
+
+  test('a DELETE with the JSON content type and no body succeeds', async () => {
+    const url = `/reminders/${(await server.armReminder()).json().id}`;
+    const response = await server.api.inject({ method: 'DELETE', url, headers: createHeaders('application/json') });
+
+    expect(response.statusCode).toBe(204);
+  });
+
+  test.each(['text/plain', 'application/x-www-form-urlencoded'])(
+    'a body sent as %s gets a 400 that names the header',
+    async (contentType) => {
+      const response = await server.api.inject({
+        method: 'POST',
+        url: '/reminders',
+        headers: createHeaders(contentType),
+        payload: JSON.stringify(REQUEST),
+      });
+
+      expect(response.json().error).toEqual({
+        code: 'bad_request',
+        message: 'Content-Type: expected application/json',
+      });
+    },
+  );
+
+  test('a 401 names the authentication scheme', async () => {
+    expect((await server.api.inject('/reminders')).headers['www-authenticate']).toBe('Bearer');
   });
 });

@@ -229,6 +229,38 @@ describe('a reminder without a token', () => {
     ]);
   });
 
+  test('keeps its "Time to leave" when it is listed between a new delay and the next sweep', async () => {
+    await server.armReminder({ pushToken: null });
+    server.setSailing(delayed(SAILING, 10));
+
+    expect((await server.getReminder()).notices).toMatchObject([
+      { kind: 'windowChanged', status: 'issued' },
+      { kind: 'timeToLeave', status: 'upcoming', dueAt: inMinutes(75) },
+    ]);
+  });
+
+  test('reports a cancellation when it is listed before the next sweep', async () => {
+    await server.armReminder({ pushToken: null });
+    server.setSailing({ ...SAILING, cancelled: true });
+
+    expect(await server.getReminder()).toMatchObject({
+      state: 'cancelled',
+      percent: 0,
+      notices: [{ kind: 'cancelled', status: 'issued' }],
+    });
+  });
+
+  test('records a notice once when it is listed during a sweep', async () => {
+    await server.armReminder({ pushToken: null });
+    server.setSailing(delayed(SAILING, 10));
+
+    await Promise.all([server.advanceMinutes(2), server.listReminders(), server.listReminders()]);
+
+    expect(await server.queryRows('select kind, push_count from notices, devices')).toEqual([
+      { kind: 'windowChanged', push_count: 1 },
+    ]);
+  });
+
   test('gets its text in the requested language and clock style', async () => {
     const { notices } = (await server.armReminder({ pushToken: null, language: 'es', hour12: false })).json();
 
