@@ -47,7 +47,15 @@ export async function openDatabase(url: string, queryTimeoutMs?: number): Promis
     const { message, code } = error as NodeJS.ErrnoException;
     throw new UsageError(`PostgreSQL cannot be reached (${message || code}). Start it, or correct DATABASE_URL.`);
   }
-  await migrate(db);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    if (!(error instanceof pg.DatabaseError)) throw error;
+    throw new UsageError(
+      `The database cannot be migrated (${error.message}). Set DATABASE_URL to a dedicated database that its user owns.`,
+    );
+  }
   return db;
 }
 

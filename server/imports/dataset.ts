@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { UsageError } from '../command';
+
 /** A dataset directory holds one subdirectory per version, and this file, which names the published one. */
 const MANIFEST_FILE = 'manifest.json';
 
@@ -59,7 +61,9 @@ export async function publishVersion<Result>(
 ): Promise<Result> {
   const versionId = randomUUID();
   const outputDirectory = join(datasetDirectory, versionId);
-  await mkdir(outputDirectory, { recursive: true });
+  await mkdir(outputDirectory, { recursive: true }).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new UsageError(`Cannot write to ${datasetDirectory} (${code}). Set DATA_DIR to a writable directory.`);
+  });
   const result = await build(outputDirectory).catch(async (error: unknown) => {
     await removeDirectory(outputDirectory);
     throw error;

@@ -30,6 +30,11 @@ describe('publishVersion', () => {
     expect(await publishVersion(datasetDirectory, readPublishedText)).toBe('old');
   });
 
+  test('names DATA_DIR when the directory cannot be created', async () => {
+    writeFileSync(datasetDirectory, '');
+    await expect(publishText('new')).rejects.toThrow(/^Cannot write to .* Set DATA_DIR/);
+  });
+
   test('leaves the directory unchanged when the build throws', async () => {
     await publishText('old');
     const expectedEntries = readdirSync(datasetDirectory);
