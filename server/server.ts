@@ -42,7 +42,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
     board,
     forecaster.createSubject(board),
     createCameras(cameras),
-    createDrive(base, driveTimes),
+    await createDrive(base, driveTimes),
     transit,
     createPlaces(base),
     createReminders(base, { board, driveTimes, transit }, push),

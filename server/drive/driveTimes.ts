@@ -13,6 +13,8 @@ import type { Subject } from '../subject';
 const MAX_CACHED_TIMELINES = 64;
 
 export interface DriveTimes extends Subject {
+  /** Loads the imported roads, if any, without waiting for the reload job. */
+  loadRoads?(now: Date): Promise<void>;
   /** `at` is the departure time. Rejects with a `Refusal` when no route exists or no roads are imported. */
   getDriveTime(origin: Point, terminalId: number, at: Date, now: Date): Promise<DriveTime>;
 }
@@ -33,6 +35,7 @@ export function createDriveTimes(roads: DatasetLoader<RoadNetwork>, feeds: Traff
   }
 
   return {
+    loadRoads: (now) => roads.reloadJob.run(now),
     jobs: [roads.reloadJob, ...traffic.jobs],
     sources: () => ({ roads: roads.getStatus(), ...traffic.getStatuses() }),
 

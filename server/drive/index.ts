@@ -21,7 +21,12 @@ export function createRoadDriveTimes(dataDir: string, traffic: TrafficFeeds): Dr
   return createDriveTimes(roads, traffic);
 }
 
-export function createDrive({ clock }: Base, driveTimes: DriveTimes): Subject {
+export async function createDrive({ clock, log }: Base, driveTimes: DriveTimes): Promise<Subject> {
+  // Otherwise the first requests and the first reminder sweep after a restart would find no roads.
+  await driveTimes
+    .loadRoads?.(clock.now())
+    .catch((error: unknown) => log.warn({ reason: String(error) }, 'Roads not loaded'));
+
   return {
     ...driveTimes,
     routes(api) {

@@ -12,7 +12,7 @@ import { createSampleRoads, MOTORWAY, TOWNS } from '../../../dev/server/roads/sa
 import { registerTrafficRoutes } from '../../../dev/server/traffic';
 import { stoppedClock } from '../../../dev/stoppedClock';
 import { UsageError } from '../../../server/command';
-import { createRoadDriveTimes } from '../../../server/drive';
+import { createDrive, createRoadDriveTimes } from '../../../server/drive';
 import { getRoadsDirectory, importRoads } from '../../../server/drive/importRoads';
 import { ignoreProgress } from '../../../server/imports/progress';
 import { createTrafficFeeds } from '../../../server/operator/traffic';
@@ -72,6 +72,11 @@ describeWithValhalla('on the sample roads', () => {
   beforeAll(async () => {
     dataDir = await importFiles([writeInputFile(SAMPLE_PBF)]);
     ({ getDriveTime } = await startDriveTimes(dataDir));
+  });
+
+  test('the roads are loaded before any job has run', async () => {
+    const drive = await createDrive({ clock: stoppedClock(NIGHT) }, createRoadDriveTimes(dataDir, NO_TRAFFIC));
+    expect(drive.sources().roads.healthy).toBe(true);
   });
 
   test('16 km of 60 km/h street takes 16 minutes plus 10%', async () => {
