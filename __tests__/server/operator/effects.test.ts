@@ -112,6 +112,16 @@ describe('cancellations', () => {
       'These sailings are cancelled:\n• 1:10 p.m. Seattle to Bainbridge\nExtra sailing:\n• 2 p.m. Seattle to Bainbridge',
       ['cancelled 7>3 01-12T13:10'],
     ],
+    [
+      'The Kaleetan needs repairs. This cancels the 1:30 p.m. Seattle to Bremerton and the 3 p.m. from Bremerton.',
+      ['cancelled 7>4 01-12T13:30', 'cancelled 4>7 01-12T15:00'],
+    ],
+    ['This cancels the following sailings:\n• 1:30 p.m. Seattle to Bremerton', ['cancelled 7>4 01-12T13:30']],
+    ['The 1310 P52>BBI and 1400 BRE>P52 are cancelled.', ['cancelled 7>3 01-12T13:10', 'cancelled 4>7 01-12T14:00']],
+    [
+      'The 1310 KIN>EDM, 1400 PTD>TAH and 1500 VAI>SOU are cancelled.',
+      ['cancelled 12>8 01-12T13:10', 'cancelled 16>21 01-12T14:00', 'cancelled 22>20 01-12T15:00'],
+    ],
     ['The 1 p.m. from Kingston is cancelled, the 2 p.m. from Kingston is next', ['cancelled 12>8 01-12T13:00']],
     ['Update: Southworth 4:40p.m. sailing will sail as scheduled', ['reinstated 20>* 01-12T16:40']],
     ['Kingston 1pm cancelled\nThe 1 p.m. from Kingston is no longer cancelled.', ['reinstated 12>8 01-12T13:00']],

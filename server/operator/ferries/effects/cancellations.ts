@@ -15,7 +15,7 @@ const NEAR_FUTURE_MIN = 12 * 60;
 const AUXILIARY = '(?:(?:is|are|has been|have been|will be|remains?) )?(?:(?:now|also) )?';
 const LIST_AS_SUBJECT = `${CLAUSE_START}(?:[a-z]+'s )?(${SAILING_LIST}),? (?:(?:today|tonight|tomorrow) )?`;
 const REINSTATED = `(?:will (?:now )?(?:sail|run|operate|depart) as scheduled|${AUXILIARY}(?:reinstated|restored|(?:no longer|not) cancelled))`;
-const CANCEL_VERB = `(?:${CLAUSE_START}cancelled(?: sailings?)?:?|cancelled:|(?:will|must|to) cancel|are cancell?ing|have cancelled)`;
+const CANCEL_VERB = `(?:${CLAUSE_START}cancelled(?: sailings?)?:?|cancelled:|(?:will|must|to) cancel|(?:this|which) cancels|are cancell?ing|have cancelled)`;
 
 const STATEMENT_PATTERNS: [SailingEffect['kind'], RegExp][] = [
   ['reinstated', new RegExp(`${LIST_AS_SUBJECT}${REINSTATED}`, 'g')],
@@ -30,7 +30,7 @@ const STATEMENT_PATTERNS: [SailingEffect['kind'], RegExp][] = [
 ];
 
 const LIST_HEADER =
-  /^cancelled\b|\b(?:is|are|be|been) cancelled\b[^@]*:$|\bfollowing\b.* (?:is|are|be|been) cancelled\b|\bcancel the following\b/;
+  /^cancelled\b|\b(?:is|are|be|been) cancelled\b[^@]*:$|\bfollowing\b.* (?:is|are|be|been) cancelled\b|\bcancels? the following\b/;
 const OTHER_LIST_HEADER = /\b(?:not|added|instead|remain\w*|next|last|alternat\w+|resum\w+|restored|reinstated)\b/;
 const LIST_ITEM = new RegExp(`^${SAILING_LIST}$`);
 

@@ -2,16 +2,16 @@
 const MAX_SENTENCE_LENGTH = 400;
 
 const TERMINAL_ALIASES: [terminalId: number, aliases: string][] = [
-  [3, 'bainbridge(?: island)?|bain|bi'],
-  [4, 'bremerton|brem'],
-  [7, 'seattle|colman dock|sea'],
+  [3, 'bainbridge(?: island)?|bain|bbi|bi'],
+  [4, 'bremerton|brem|bre'],
+  [7, 'seattle|colman dock|sea|p52'],
   [8, 'edmonds|edm|ed'],
   [9, 'fauntleroy|faunt|fau'],
-  [12, 'kingston|king|ki'],
-  [16, '(?:point|pt) defiance|pd'],
-  [20, 'southworth|sw'],
+  [12, 'kingston|king|kin|ki'],
+  [16, '(?:point|pt) defiance|ptd|pd'],
+  [20, 'southworth|sou|sw'],
   [21, 'tahlequah|tah'],
-  [22, 'vashon(?: island)?|vash|va'],
+  [22, 'vashon(?: island)?|vash|vai|va'],
 ];
 
 type Replacement = [pattern: RegExp, replacement: string];
