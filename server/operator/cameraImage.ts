@@ -1,10 +1,12 @@
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { DEFAULT_TIMEOUT_MS, type OperatorSettings } from './http';
 
 export const MAX_IMAGE_BYTES = 1024 * 1024;
 
 const OPERATOR_ORIGIN = /^https:\/\/([a-z\d-]+\.)*wsdot\.wa\.gov$/;
+/** The operator lists one Fauntleroy approach camera whose image the City of Seattle hosts. */
+const CITY_ORIGIN = 'https://www.seattle.gov';
 const VERSION_LENGTH = 8;
 
 const START_OF_IMAGE = Buffer.from([0xff, 0xd8]);
@@ -21,11 +23,15 @@ export interface CameraImage {
   etag: string | null;
 }
 
-/** The camera list is outside input, so its URLs may point only at the operator or at the configured `baseUrl`. */
+/** The camera list is outside input, so its URLs may point only at the known image hosts or at the configured `baseUrl`. */
 export function isAllowedImageUrl(url: string, { baseUrl }: Pick<OperatorSettings, 'baseUrl'>): boolean {
   if (!URL.canParse(url)) return false;
   const { origin } = new URL(url);
-  return OPERATOR_ORIGIN.test(origin) || (baseUrl !== undefined && origin === new URL(baseUrl).origin);
+  return (
+    OPERATOR_ORIGIN.test(origin) ||
+    origin === CITY_ORIGIN ||
+    (baseUrl !== undefined && origin === new URL(baseUrl).origin)
+  );
 }
 
 /** An image fetched while the camera uploads it has no end marker after its last scan. */
@@ -57,10 +63,11 @@ export async function downloadImage(
   cached: CameraImage | undefined,
   settings: OperatorSettings,
 ): Promise<CameraImage> {
-  const response = await fetch(sourceUrl, {
+  // The images have no Cache-Control header and a CDN can ignore the request's, so only a new URL bypasses caches.
+  const url = new URL(sourceUrl);
+  url.searchParams.set('nocache', randomUUID());
+  const response = await fetch(url, {
     headers: cached?.sourceUrl === sourceUrl ? createConditionalHeaders(cached) : {},
-    // The images have no Cache-Control header, so an intermediate cache could otherwise answer with an old one.
-    cache: 'no-cache',
     // A redirect could lead away from the allowed origins.
     redirect: 'error',
     signal: AbortSignal.timeout(settings.timeoutMs ?? DEFAULT_TIMEOUT_MS),

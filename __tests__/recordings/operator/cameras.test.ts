@@ -3,7 +3,6 @@ import { TERMINALS } from '@dockward/core';
 import { startCameraFeed } from '../../support/cameras';
 import { recordedJson } from '../../support/recordings';
 
-const CITY_HOSTED_CAMERA_ID = 9377;
 const LATER_ADDED_CAMERA_ID = 10266;
 
 async function listRecordedCameras() {
@@ -11,9 +10,9 @@ async function listRecordedCameras() {
   return feed.listCameras();
 }
 
-test('the statewide list yields each operator-hosted terminal camera, at its terminal', async () => {
+test('the statewide list yields each terminal camera, at its terminal', async () => {
   const expected = recordedJson('operator', 'terminal-cameras.json')
-    .filter(({ cameraId }) => ![CITY_HOSTED_CAMERA_ID, LATER_ADDED_CAMERA_ID].includes(cameraId))
+    .filter(({ cameraId }) => cameraId !== LATER_ADDED_CAMERA_ID)
     .map(({ cameraId, terminalId }) => [String(cameraId), terminalId]);
   const cameras = await listRecordedCameras();
   expect(new Map(cameras.map(({ id, terminalId }) => [id, terminalId]))).toEqual(new Map(expected));

@@ -67,7 +67,7 @@ describe('GET /cameras', () => {
     script.rows = [createWireCamera(1, { imageName: 'moved' })];
     await poll(14);
     await poll(1);
-    expect(imageRequests.map(({ url }) => url)).toEqual(['/images/1', '/images/1', '/images/moved']);
+    expect(imageRequests.map(({ params }) => params.name)).toEqual(['1', '1', 'moved']);
   });
 
   test.each(['GetCameras', '/images/'])('when %s fails, the last cameras are marked unhealthy', async (path) => {

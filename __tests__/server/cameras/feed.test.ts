@@ -51,6 +51,7 @@ describe('listCameras', () => {
 
 test.each([
   ['https://images.wsdot.wa.gov/a.jpg', true],
+  ['https://www.seattle.gov/trafficcams/images/a.jpg', true],
   ['http://proxy.example:8080/a.jpg', true],
   ['http://proxy.example:8081/a.jpg', false],
   ['http://images.wsdot.wa.gov/a.jpg', false],
@@ -86,6 +87,12 @@ describe('fetchImage', () => {
     const { fetchImage } = await startImageFeed(sendIfModified);
     const cached = await fetchImage();
     expect(await fetchImage(cached)).toBe(cached);
+  });
+
+  test('requests a new URL each time, to bypass intermediate caches', async () => {
+    const { fetchImage, imageRequests } = await startImageFeed(sendIfModified);
+    await fetchImage(await fetchImage());
+    expect(imageRequests[1].url).not.toBe(imageRequests[0].url);
   });
 
   test('sends no validators that belong to a previous URL', async () => {
