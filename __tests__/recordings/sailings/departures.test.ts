@@ -1,7 +1,7 @@
 import { directionBetween, INITIAL_DEPARTURE_STATE, minutesBetween, trackFleet } from '@dockward/core';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { readDepartureFiles } from '../../../bench/backtest/departureFiles';
+import { listDepartureFiles, readDepartureFiles } from '../../../bench/backtest/departureFiles';
 import { serviceDate } from '../../../server/pacific';
 import { recording } from '../../support/recordings';
 import { FAUNTLEROY, SOUTHWORTH, VASHON } from '../../support/tracking';
@@ -62,7 +62,7 @@ describe("positions reconstructed from the triangle's recorded departures", () =
   let outcomes;
 
   beforeAll(async () => {
-    const departures = (await readDepartureFiles(recording())).filter(
+    const departures = (await readDepartureFiles(await listDepartureFiles(recording()))).filter(
       ({ departTerminalId, arriveTerminalId }) =>
         [FAUNTLEROY, VASHON, SOUTHWORTH].includes(departTerminalId) &&
         directionBetween(departTerminalId, arriveTerminalId),
