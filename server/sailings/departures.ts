@@ -51,7 +51,11 @@ export function recordFleet(state: BoardState, reports: VesselReport[], now: Dat
     // A timestamp in the future would keep the position fresh after the feed has stopped.
     updatedAt: min([report.updatedAt, now]),
   }));
+  updateDepartures(state, now);
+}
 
+/** Updates the departure states from the stored positions, which were polled at `now`. */
+export function updateDepartures(state: BoardState, now: Date): void {
   for (const routeId of RouteId.options) {
     const routeSailings = listActiveDates(now).flatMap((date) => listTrackedSailings(state, routeId, date));
     const routeFleet = state.fleet.filter((vessel) => vessel.routeId === routeId);

@@ -9,16 +9,16 @@ import {
 } from '@dockward/core';
 
 import { recordBulletins } from './bulletins';
-import { recordFleet } from './departures';
+import { recordFleet, updateDepartures } from './departures';
 import { registerSailingRoutes } from './routes';
 import { type AddForecasts, createSnapshot, type Snapshot } from './snapshot';
 import { recordSpaces } from './spaces';
-import { loadState, pruneState, saveState } from './state';
+import { type BoardState, loadState, pruneState, saveState } from './state';
 import { createTimetablePoller, type RefreshPolicy } from './timetables';
 import type { Job } from '../jobs';
 import type { FerryFeeds } from '../operator/feeds';
 import { serviceDate } from '../pacific';
-import { createSource } from '../source';
+import { createSource, type Source } from '../source';
 import type { Base, Subject } from '../subject';
 
 export type { AddForecasts } from './snapshot';
@@ -44,6 +44,19 @@ function combineStatuses(statuses: SourceStatus[]): SourceStatus {
   return { fetchedAt: oldest?.fetchedAt ?? null, healthy: statuses.every(({ healthy }) => healthy) };
 }
 
+/** A source whose `fetchedAt` survives a restart. */
+function createPersistentSource({ polledAt }: BoardState, feedName: string): Source {
+  const source = createSource(polledAt.get(feedName));
+  return {
+    status: source.status,
+    async attempt(now, read) {
+      const result = await source.attempt(now, read);
+      polledAt.set(feedName, now);
+      return result;
+    },
+  };
+}
+
 export async function createSailings(
   { db, clock, log }: Base,
   ferries: FerryFeeds,
@@ -51,7 +64,11 @@ export async function createSailings(
 ): Promise<SailingBoard & Subject> {
   const state = await loadState(db);
   const timetables = createTimetablePoller(state, ferries);
-  const sources = { vessels: createSource(), space: createSource(), bulletins: createSource() };
+  const sources = {
+    vessels: createPersistentSource(state, 'vessels'),
+    space: createPersistentSource(state, 'space'),
+    bulletins: createPersistentSource(state, 'bulletins'),
+  };
   let snapshot: Snapshot | undefined;
 
   const getLiveStatuses = () => ({
@@ -84,10 +101,16 @@ export async function createSailings(
     return { name, everyMs, run: (now) => poll(now).finally(() => (snapshot = undefined)) };
   }
 
+  async function pollCurrentTimetables(now: Date): Promise<void> {
+    const previousCount = state.timetables.size;
+    await timetables.pollDate(serviceDate(now), CURRENT_DAY_POLICY, now);
+    // On a first start, the positions can arrive before the timetables that they are matched to.
+    const fleetPolledAt = state.polledAt.get('vessels');
+    if (fleetPolledAt && state.timetables.size > previousCount) updateDepartures(state, fleetPolledAt);
+  }
+
   const jobs: Job[] = [
-    createPollJob('current timetables', FEED_INTERVAL_MS, (now) =>
-      timetables.pollDate(serviceDate(now), CURRENT_DAY_POLICY, now),
-    ),
+    createPollJob('current timetables', FEED_INTERVAL_MS, pollCurrentTimetables),
     createPollJob('future timetables', FEED_INTERVAL_MS, async (now) => {
       // A failure ends this run. The next run skips the failed date until its retry is due.
       for (const date of planningDates(serviceDate(now)).slice(1))

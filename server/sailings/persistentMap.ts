@@ -9,6 +9,7 @@ export const SAILING_TABLES = [
   'sailing_departures',
   'sailing_spaces',
   'sailing_bulletins',
+  'sailing_polls',
 ] as const;
 
 type TableName = (typeof SAILING_TABLES)[number];

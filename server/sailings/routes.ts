@@ -14,10 +14,10 @@ import type { Api } from '../http/api';
 import { prebuild, type Prebuilt, PREBUILT_ROUTE } from '../http/prebuilt';
 import { serviceDate } from '../pacific';
 
-/** The previous service day is accepted for as long as one of its sailings can be pending. */
-function assertDateInWindow(date: string, now: Date): void {
+/** The previous service day cannot be fetched. If `isLoaded`, it is accepted while one of its sailings can be pending. */
+function assertDateInWindow(date: string, isLoaded: boolean, now: Date): void {
   const dates = planningDates(serviceDate(now));
-  if (dates.includes(date) || listActiveDates(now).includes(date)) return;
+  if (dates.includes(date) || (isLoaded && listActiveDates(now).includes(date))) return;
   throw new Refusal('bad_request', `date: expected a date from ${dates[0]} to ${dates.at(-1)}`);
 }
 
@@ -35,13 +35,17 @@ export function registerSailingRoutes(api: Api, clock: Clock, getSnapshot: () =>
     const cached = body && prebuiltReplies.get(body);
     if (cached) return cached;
 
-    assertDateInWindow(date, clock.now());
+    assertDateInWindow(date, body !== undefined, clock.now());
     if (!body) throw new Refusal('unavailable', `The timetable for ${date} has not loaded yet. Try again shortly.`);
     return cacheReply(body);
   }
 
   function getPrebuiltVessels(): Prebuilt {
     const body = getSnapshot().getVesselsReply();
+    // An empty list would replace the last good positions that a phone holds.
+    if (body.vessels.length === 0 && !body.source.healthy) {
+      throw new Refusal('unavailable', 'The vessel positions have not loaded yet. Try again shortly.');
+    }
     return prebuiltReplies.get(body) ?? cacheReply(body);
   }
 
@@ -53,7 +57,9 @@ export function registerSailingRoutes(api: Api, clock: Clock, getSnapshot: () =>
     },
     (request, reply) => getPrebuiltSailings(request.query)(request, reply),
   );
-  api.get('/vessels', { ...PREBUILT_ROUTE, schema: { response: { 200: VesselsReply } } }, (request, reply) =>
-    getPrebuiltVessels()(request, reply),
+  api.get(
+    '/vessels',
+    { ...PREBUILT_ROUTE, schema: { response: { 200: VesselsReply, 503: ErrorReply } } },
+    (request, reply) => getPrebuiltVessels()(request, reply),
   );
 }

@@ -40,6 +40,8 @@ export interface BoardState {
   spaces: PersistentMap<SpaceSeries>;
   /** By bulletin id. */
   bulletins: PersistentMap<BulletinRecord>;
+  /** By feed name, the time of its last successful poll: the age of the state that a restart restores. */
+  polledAt: PersistentMap<Date>;
   /** Not persisted, like `fleet`: no position is live after a restart. */
   trackedAt: Map<string, Date>;
   fleet: VesselReport[];
@@ -124,14 +126,15 @@ export async function loadState(db: Database): Promise<BoardState> {
     departures: await loadPersistentMap<DepartureState>(db, 'sailing_departures', StoredDeparture),
     spaces,
     bulletins: await loadPersistentMap<BulletinRecord>(db, 'sailing_bulletins', StoredBulletin),
+    polledAt: await loadPersistentMap<Date>(db, 'sailing_polls', StoredDate),
     trackedAt: new Map(),
     fleet: [],
     publishingTerminals: findPublishingTerminals(spaces),
   };
 }
 
-export async function saveState({ timetables, departures, spaces, bulletins }: BoardState): Promise<void> {
-  for (const map of [timetables, departures, spaces, bulletins]) await map.flush();
+export async function saveState({ timetables, departures, spaces, bulletins, polledAt }: BoardState): Promise<void> {
+  for (const map of [timetables, departures, spaces, bulletins, polledAt]) await map.flush();
 }
 
 function isObsolete({ withdrawnAt, effects }: BulletinRecord, oldestDate: string): boolean {

@@ -10,6 +10,9 @@ import { BAINBRIDGE } from '../../support/tracking';
 
 const FILLING = { at: inMinutes(60), spaces: (now) => 100 - minutesBetween(NOW, now) };
 
+const rejectPoll = () => Promise.reject(new Error('The feed is down'));
+const FAILING_FEEDS = { timetable: rejectPoll, vessels: rejectPoll, space: rejectPoll, bulletins: rejectPoll };
+
 const listCounts = async (server) => (await server.fetchSailings())[0].samples.map(({ spacesLeft }) => spacesLeft);
 
 async function listStoredKeys({ database }) {
@@ -49,6 +52,33 @@ describe('after a restart', () => {
       { departed: true, leftDock: inMinutes(-5) },
       { departed: false, tracked: false, delay: { minutes: 10, detectedAt: inMinutes(0) } },
     ]);
+  });
+
+  test('the feeds that are down report the age of the restored data', async () => {
+    await startScriptedServer({ sailings: [FILLING] });
+
+    const restarted = await startScriptedServer({}, { at: inMinutes(30), overrides: { ferries: FAILING_FEEDS } });
+
+    const expected = { fetchedAt: inMinutes(0), healthy: false };
+    expect((await restarted.fetchDay()).sources).toMatchObject({
+      vessels: expected,
+      space: expected,
+      bulletins: expected,
+    });
+  });
+
+  test('/vessels is unavailable until positions have loaded', async () => {
+    const server = await startScriptedServer({}, { overrides: { ferries: FAILING_FEEDS } });
+
+    expect((await server.get('/vessels')).json().error.code).toBe('unavailable');
+  });
+
+  test('one empty list of bulletins withdraws none', async () => {
+    const server = await startScriptedServer({ bulletins: [{ title: 'Elevator closed' }] });
+
+    const restarted = await server.restart({});
+
+    expect((await restarted.fetchDay()).bulletins).toHaveLength(1);
   });
 
   test('a corrupt row is skipped', async () => {

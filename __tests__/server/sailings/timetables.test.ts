@@ -1,7 +1,8 @@
 import { startScriptedServer } from './scriptedServer';
 import { inMinutes } from '../../../dev/fixtures/rows';
+import { scriptedFerries } from '../../../dev/server/ferries';
 import { ferryApi } from '../../../dev/server/ferries/api';
-import { createWireSchedule } from '../../support/ferries';
+import { createWireSchedule, ferryClient } from '../../support/ferries';
 import { FAUNTLEROY, SOUTHWORTH, VASHON } from '../../support/tracking';
 
 const TIMETABLE_PATH = '/rest/schedule/';
@@ -132,6 +133,25 @@ describe('the service day', () => {
 
     expect((await server.get('/sailings?route=sea-bi&date=2027-01-12')).statusCode).toBe(400);
   });
+});
+
+test('a previous day that was never loaded is refused, since it cannot be fetched', async () => {
+  const server = await startScriptedServer({}, { at: '2027-01-13T03:10:00-08:00' });
+
+  expect((await server.get('/sailings?route=sea-bi&date=2027-01-12')).statusCode).toBe(400);
+});
+
+test('positions that arrive before the first timetable are applied as soon as it loads', async () => {
+  const script = { sailings: [{ at: inMinutes(-7) }], boats: [{ scheduled: inMinutes(-7) }] };
+  const ferries = await ferryClient(scriptedFerries(script));
+  ferries.operator.setFault(TIMETABLE_PATH, 'fail');
+  const server = await startScriptedServer({}, { overrides: { ferries } });
+
+  ferries.operator.setFault(TIMETABLE_PATH, null);
+  ferries.operator.setFault('/vessellocations', 'fail');
+  await server.step(1);
+
+  expect(await server.fetchSailings()).toMatchObject([{ delay: { minutes: 7 } }]);
 });
 
 describe('daylight saving', () => {
