@@ -54,5 +54,5 @@ export default function createConfig(): ExpoConfig {
   if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
     throw new Error('Set DOCKWARD_API_URL to the https:// address of your Dockward server. Phones refuse plain http.');
   }
-  return { ...appConfig, extra: { apiUrl } };
+  return { ...appConfig, extra: { apiUrl, privacyUrl: process.env.DOCKWARD_PRIVACY_URL?.trim() } };
 }

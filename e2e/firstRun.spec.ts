@@ -9,7 +9,7 @@ test('Acceptance 1: a fresh install shows the disclaimer, then the location prom
   await expect(page.getByText('Dockward is unofficial')).toBeVisible();
   await getButton(page, 'I understand').click();
   await expect(page.getByText('Dockward uses your location to work out')).toBeVisible();
-  await getButton(page, 'Use my location').click();
+  await getButton(page, 'Continue').click();
 
   await expect(page.getByText('Star a route')).toBeVisible();
   await openTab(page, 'Reminders');

@@ -56,7 +56,7 @@ test('Acceptance 11: picking on the map at the prompt leads to odds', async ({ p
 test('a first run with location denied ends on Home after an address is saved', async ({ page, startApp }) => {
   await startApp({ isFirstRun: true, position: null });
   await getButton(page, 'I understand').click();
-  await getButton(page, 'Use my location').click();
+  await getButton(page, 'Continue').click();
 
   await selectAddress(page, 'poulsbo', /^Poulsbo/);
   await getButton(page, 'Save and start here').click();

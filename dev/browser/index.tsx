@@ -1,23 +1,24 @@
 import { registerRootComponent } from 'expo';
 
 import { BrowserChart } from './BrowserChart';
+import { browserClock } from './clock';
 import { createBrowserNotifications } from './notifications';
 import { createApp } from '../../App';
 import { deviceLocation } from '../../src/services/location';
 import { createApiServices } from '../../src/services/services';
 import { DevFrame } from '../app/DevFrame';
-import { apiPort, devClock } from '../app/devSettings';
+import { apiPort } from '../app/devSettings';
 import { createLocalPush } from '../app/localPush';
 
 const apiUrl = apiPort ? `http://127.0.0.1:${apiPort}` : window.location.origin;
-const { notifications, Banners } = createBrowserNotifications(devClock);
+const { notifications, Banners } = createBrowserNotifications(browserClock);
 
 // `?push=off` runs as a release does, with no push channel.
 const isPushEnabled = new URLSearchParams(window.location.search).get('push') !== 'off';
 
 const App = createApp({
   ...createApiServices(apiUrl),
-  clock: devClock,
+  clock: browserClock,
   location: deviceLocation,
   Chart: BrowserChart,
   notifications,

@@ -64,13 +64,14 @@ export async function startBrowserSession(page: Page, options: SessionOptions = 
   await page.context().grantPermissions(position ? ['geolocation'] : []);
   if (position) await page.context().setGeolocation({ latitude: position.lat, longitude: position.lon });
   await page.addInitScript(
-    (entries) => {
-      if (localStorage.length > 0) return;
+    ({ entries, stoppedAt }) => {
+      const isReload = sessionStorage.getItem('stoppedAt') !== null;
+      if (isReload) return;
+      sessionStorage.setItem('stoppedAt', stoppedAt);
       for (const [key, value] of entries) localStorage.setItem(key, value);
     },
-    createStorageEntries(stored, isFirstRun),
+    { entries: createStorageEntries(stored, isFirstRun), stoppedAt: clock.now().toISOString() },
   );
-  await page.clock.setFixedTime(clock.now());
   await page.goto(`${url}/${search}`);
 
   return {
@@ -79,7 +80,7 @@ export async function startBrowserSession(page: Page, options: SessionOptions = 
     clock,
     async advanceTime(minutes) {
       await server.catchUp(clock.advance(minutes));
-      await page.clock.setFixedTime(clock.now());
+      await page.evaluate((stoppedAt) => sessionStorage.setItem('stoppedAt', stoppedAt), clock.now().toISOString());
     },
   };
 }

@@ -2,13 +2,13 @@ import { defineLayoutTests } from './matrix';
 import { openTab } from '../support/fixtures';
 
 defineLayoutTests('First run', async ({ t, startApp, clickButton, checkState }) => {
-  await startApp({ isFirstRun: true });
+  await startApp({ isFirstRun: true, position: null });
   await checkState('disclaimer', t('firstRun.disclaimer.title'));
 
   await clickButton(t('firstRun.disclaimer.accept'));
   await checkState('location', t('firstRun.location.title'));
 
-  await clickButton(t('firstRun.location.decline'));
+  await clickButton(t('firstRun.location.continue'));
   await checkState('start-point', t('firstRun.startPoint.title'));
 });
 

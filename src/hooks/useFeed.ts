@@ -13,6 +13,7 @@ export interface Feed<Data> {
   data?: Data;
   fetchedAt?: Date;
   errorCode?: ApiErrorCode;
+  /** True while a failed request is being retried. */
   isLoading: boolean;
   refetch(): Promise<void>;
 }
@@ -30,9 +31,10 @@ export function useFeeds<Data>(
     store.cache,
     useShallow((state) => keys.map((key) => state.entries[key])),
   );
-  const statuses = useStore(
+  // Only failed requests are selected, so the start of a routine poll causes no re-render.
+  const failedStatuses = useStore(
     store.statuses,
-    useShallow((state) => keys.map((key) => state[key])),
+    useShallow((state) => keys.map((key) => (state[key]?.errorCode ? state[key] : undefined))),
   );
 
   const latestRequests = useRef(requests);
@@ -57,7 +59,7 @@ export function useFeeds<Data>(
 
   return requests.map((request, index) => {
     const entry = entries[index];
-    const status = statuses[index];
+    const status = failedStatuses[index];
     // While offline, only a feed with no cached data reports an error. The offline banner covers the rest.
     const offlineErrorCode = request && !entry ? 'unreachable' : undefined;
     return {

@@ -51,7 +51,8 @@ export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): Pl
   const { feeds } = useServices();
   const today = useServiceDate(now);
   const mode = useTravelMode();
-  const origin = useStartPoint()?.origin;
+  const startPoint = useStartPoint();
+  const origin = startPoint?.origin;
   const bufferMin = useSettingsStore((state) => state.bufferMin);
   const connections = useTripStore((state) => state.connections);
 
@@ -79,7 +80,14 @@ export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): Pl
       : { kind: 'needsStart' };
     const plan = planTrip({ sailing, mode, bufferMin, travel }, now);
     const countedAt = plan.state === 'planned' ? plan.deck?.countedAt : null;
-    const inputTimes = [schedule.fetchedAt, vesselsFetchedAt, countedAt, feed.fetchedAt, fallback?.computedAt];
+    const inputTimes = [
+      schedule.fetchedAt,
+      vesselsFetchedAt,
+      countedAt,
+      feed.fetchedAt,
+      fallback?.computedAt,
+      startPoint?.lastConfirmedAt,
+    ];
     return { sailing, mode, plan, travel: feed, staleSince: findOldestStaleTime(inputTimes, now) };
   });
 }

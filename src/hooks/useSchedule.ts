@@ -1,6 +1,14 @@
-import { type Direction, parseSailingId, type RouteId, type Sailing, type SailingsReply } from '@dockward/core';
+import {
+  type Direction,
+  isStale,
+  parseSailingId,
+  type RouteId,
+  type Sailing,
+  type SailingsReply,
+} from '@dockward/core';
 
-import { type Feed, useFeed, useFeeds } from './useFeed';
+import { type Feed, useFeeds } from './useFeed';
+import { useNow } from './useNow';
 import type { Feeds } from '../services/feeds';
 import { useServices } from '../services/services';
 import { setZone } from '../store/connection';
@@ -27,22 +35,28 @@ function createRequest(feeds: Feeds, query: ScheduleQuery): FeedRequest<Sailings
   };
 }
 
-/** Polls `/sailings` for one route and service date. A null `query` fetches nothing. */
-export function useSchedule(query: ScheduleQuery | null): Schedule {
-  const { feeds } = useServices();
-  return useFeed(scheduleStore, query && createRequest(feeds, query), PREDICTION_REFRESH_MS);
+/** `Sailing.tracked` is valid only while the response is fresh. Otherwise a boat that has left would stay "upcoming". */
+function expireTracking(schedule: Schedule, now: Date): Schedule {
+  const { data, fetchedAt } = schedule;
+  if (!data || !fetchedAt || !isStale(fetchedAt, now)) return schedule;
+  return { ...schedule, data: { ...data, sailings: data.sailings.map((sailing) => ({ ...sailing, tracked: false })) } };
 }
 
-export function useSchedules(queries: (ScheduleQuery | null)[]): Schedule[] {
+/** Polls `/sailings` for each of `queries`. A null query fetches nothing. */
+export function useSchedules(queries: (ScheduleQuery | null)[], now: Date): Schedule[] {
   const { feeds } = useServices();
   const requests = queries.map((query) => query && createRequest(feeds, query));
-  return useFeeds(scheduleStore, requests, PREDICTION_REFRESH_MS);
+  return useFeeds(scheduleStore, requests, PREDICTION_REFRESH_MS).map((schedule) => expireTracking(schedule, now));
+}
+
+export function useSchedule(query: ScheduleQuery | null, now: Date): Schedule {
+  return useSchedules([query], now)[0] as Schedule;
 }
 
 /** Polls the schedule that contains `sailingId`. `sailing` is undefined while loading or if the id is not in it. */
 export function useSailing(sailingId: string): { schedule: Schedule; sailing: Sailing | undefined } {
   const key = parseSailingId(sailingId);
-  const schedule = useSchedule(key ? { route: key.direction.routeId, date: key.date } : null);
+  const schedule = useSchedule(key ? { route: key.direction.routeId, date: key.date } : null, useNow());
   return { schedule, sailing: schedule.data?.sailings.find(({ id }) => id === sailingId) };
 }
 

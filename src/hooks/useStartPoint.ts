@@ -9,11 +9,14 @@ export interface StartPoint {
   origin: Point;
   /** Null when `origin` is the device position. */
   place: Place | null;
+  /** Set while `origin` is a stored device position that no new position has confirmed. */
+  lastConfirmedAt?: Date;
 }
 
 /** In priority order: the selected place, the device position, the first saved place. */
 export function useStartPoint(): StartPoint | null {
   const deviceOrigin = useLocationStore((state) => state.origin);
+  const confirmedAtMs = useLocationStore((state) => (state.position ? null : state.originConfirmedAt));
   const isLocating = useIsLocating();
   const place = usePlacesStore(({ places, startId }) => {
     const fallbackPlace = deviceOrigin || isLocating ? undefined : places[0];
@@ -21,8 +24,9 @@ export function useStartPoint(): StartPoint | null {
   });
   return useMemo(() => {
     if (place) return { origin: coarsen(place), place };
-    return deviceOrigin && { origin: deviceOrigin, place: null };
-  }, [place, deviceOrigin]);
+    const lastConfirmedAt = confirmedAtMs === null ? undefined : new Date(confirmedAtMs);
+    return deviceOrigin && { origin: deviceOrigin, place: null, lastConfirmedAt };
+  }, [place, deviceOrigin, confirmedAtMs]);
 }
 
 /** True when location permission is granted and the first position is pending. */

@@ -21,17 +21,17 @@ export function FirstRunScreen() {
   const { location } = useServices();
   const disclaimerAccepted = useSettingsStore((state) => state.disclaimerAccepted);
   const hasPlace = usePlacesStore(({ places }) => places.length > 0);
-  const [isLocationDeclined, setIsLocationDeclined] = useState(false);
+  const [isLocationDenied, setIsLocationDenied] = useState(false);
 
   useEffect(() => {
-    if (isLocationDeclined && hasPlace) finishFirstRun();
-  }, [isLocationDeclined, hasPlace]);
+    if (isLocationDenied && hasPlace) finishFirstRun();
+  }, [isLocationDenied, hasPlace]);
 
   async function requestLocation() {
     const permission = await location.requestPermission();
     setLocationPermission(permission);
     if (permission === 'granted') finishFirstRun();
-    else setIsLocationDeclined(true);
+    else setIsLocationDenied(true);
   }
 
   if (!disclaimerAccepted) {
@@ -53,19 +53,15 @@ export function FirstRunScreen() {
     );
   }
 
-  if (!isLocationDeclined) {
+  if (!isLocationDenied) {
     return (
       <FirstRunStep
         key="location"
         stepNumber={2}
         title={t('firstRun.location.title')}
         body={t('firstRun.location.body')}
-        actions={
-          <>
-            <Button icon="my-location" label={t('firstRun.location.allow')} onPress={requestLocation} />
-            <Button variant="text" label={t('firstRun.location.decline')} onPress={() => setIsLocationDeclined(true)} />
-          </>
-        }
+        // App Store review rejects both a skip button and an "allow" label ahead of the system prompt.
+        actions={<Button label={t('firstRun.location.continue')} onPress={requestLocation} />}
       >
         <Card>
           <FactRow

@@ -1,5 +1,7 @@
 import { ROUTES } from '@dockward/core';
 
+import { ApproximateLocationBanner } from '../features/places/ApproximateLocationBanner';
+import { StartPointRow } from '../features/places/StartPointRow';
 import { DirectionRow } from '../features/routes/DirectionRow';
 import { FavoriteCard } from '../features/routes/FavoriteCard';
 import { useDirectionSummaries } from '../features/routes/useDirectionSummaries';
@@ -38,6 +40,12 @@ export function HomeScreen() {
       {favoriteSummaries.map((summary) => (
         <FavoriteCard key={summary.direction.id} summary={summary} now={now} />
       ))}
+      {favorites.length > 0 && (
+        <>
+          <ApproximateLocationBanner />
+          <StartPointRow />
+        </>
+      )}
     </Section>
   );
 

@@ -35,7 +35,7 @@ export function SailingsScreen({ route, navigation }: NativeStackScreenProps<Rou
   const dates = planningDates(today);
   const date = dates.includes(selectedDate) ? selectedDate : today;
   const nextDate = shiftDate(date, 1);
-  const schedule = useSchedule({ route: direction.routeId, date });
+  const schedule = useSchedule({ route: direction.routeId, date }, now);
   const sailings = getDirectionSailings(schedule, direction);
   const [nextSailing] = filterUpcoming(sailings, now);
   const detailSailing = isWide ? (sailings.find(({ id }) => id === selectedId) ?? nextSailing) : undefined;

@@ -7,7 +7,7 @@ import { clearPosition, setLocationPermission, setPosition, useLocationStore } f
 
 /** Writes connectivity and, while the app is in the foreground, the device position into the stores. */
 export function useDeviceSubscriptions(): void {
-  const { location, watchNetwork } = useServices();
+  const { clock, location, watchNetwork } = useServices();
   const isForeground = useIsForeground();
   const hasPermission = useLocationStore(({ permission }) => permission === 'granted');
 
@@ -20,10 +20,10 @@ export function useDeviceSubscriptions(): void {
 
   useEffect(() => {
     if (!isForeground || !hasPermission) return undefined;
-    const unsubscribe = location.watchPosition(setPosition);
+    const unsubscribe = location.watchPosition((position) => setPosition(position, clock.now()));
     return () => {
       unsubscribe();
-      clearPosition();
+      clearPosition(clock.now());
     };
-  }, [isForeground, hasPermission, location]);
+  }, [isForeground, hasPermission, location, clock]);
 }

@@ -5,6 +5,8 @@ import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { joinAsSentence } from '../i18n/join';
 import type { Tone } from '../theme/palettes';
 import { useTheme } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
@@ -20,6 +22,7 @@ interface Props {
 
 export function Banner({ tone, icon, title, body, action }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' ? joinAsSentence(title, body) : undefined);
   return (
     <Row
       wrap

@@ -35,7 +35,9 @@ export function MinutesSlider({ label, value, max, onChange }: Props) {
           onPress={() => onChange(value - 1)}
         />
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
+          accessibilityUnits={t('common.minutesUnit')}
+          accessibilityIncrements={Array.from({ length: max + 1 }, (_, minutes) => String(minutes))}
           aria-valuemin={0}
           aria-valuemax={max}
           aria-valuenow={value}

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { TextColor } from '../theme/palettes';
-import { useTheme } from '../theme/theme';
+import { createThemedStyles } from '../theme/theme';
 import { typeScale, type TypeVariant } from '../theme/tokens';
 
 interface Props extends TextProps {
@@ -11,11 +11,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: Props) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...rest}
-      style={[styles.text, styles[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[styles.text, styles[variant], colorStyles[color], centered && styles.centered, style]}
     />
   );
 }
@@ -25,3 +25,13 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });
+
+const useColorStyles = createThemedStyles((colors) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  success: { color: colors.success },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+  onSolid: { color: colors.onSolid },
+}));

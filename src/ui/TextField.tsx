@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { InlineNote } from './InlineNote';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useI18n } from '../hooks/useI18n';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { MIN_TARGET_SIZE, radius, spacing, typeScale } from '../theme/tokens';
@@ -30,6 +31,7 @@ export function TextField({ label, icon, busy, error, ...inputProps }: Props) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function clearText() {
     inputProps.onChangeText('');
@@ -67,7 +69,7 @@ export function TextField({ label, icon, busy, error, ...inputProps }: Props) {
         )}
       </Row>
       {error !== undefined && (
-        <View accessible role="alert" aria-live="assertive">
+        <View accessible role="alert">
           <InlineNote tone="danger" icon="error-outline" label={error} />
         </View>
       )}

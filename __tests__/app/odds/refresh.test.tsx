@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import { POULSBO } from '../../../dev/fixtures/places';
-import { aDrive } from '../../../dev/fixtures/rows';
+import { aDrive, inMinutes } from '../../../dev/fixtures/rows';
 import { ApiError } from '../../../src/services/apiClient';
 import { palettes } from '../../../src/theme/palettes';
 import { openTab, press, renderApp } from '../../support/app';
@@ -129,4 +129,41 @@ describe('when the drive time fails', () => {
 
     expect(screen.getByLabelText('Odds 98%, Likely.')).toBeOnTheScreen();
   });
+});
+
+test('offline, a sailing whose time has passed reads "No live status"', async () => {
+  const { setOnline, advanceTime } = await renderDetail();
+
+  await setOnline(false);
+  await advanceTime(70);
+
+  expect(screen.getByText('No live status')).toBeOnTheScreen();
+});
+
+test.each([
+  [30, 0],
+  [3_000, 1],
+])('a position accurate to %i m shows %i warning', async (accuracyM, expectedCount) => {
+  await renderDetail({ position: { ...POULSBO, accuracyM } });
+
+  expect(screen.queryAllByText('Your location is approximate')).toHaveLength(expectedCount);
+});
+
+test('odds from a stored position are marked as not live until a new position arrives', async () => {
+  const stored = {
+    location: { permission: 'granted', origin: POULSBO, originConfirmedAt: Date.parse(inMinutes(-120)) },
+  };
+  const location = { getPermission: async () => 'granted', watchPosition: () => jest.fn() };
+
+  await renderDetail({ stored, services: { location } });
+
+  expect(screen.getByText('Not live: from data 2 h ago')).toBeOnTheScreen();
+});
+
+test('an error is announced to screen readers', async () => {
+  await renderDetail({ feeds: { getDriveTime: () => Promise.reject(new ApiError('timeout')) } });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('Drive time unavailable'),
+  );
 });

@@ -65,7 +65,7 @@ test('a spot picked on the map becomes the start point', async () => {
 test('a typed address completes a first run with location denied', async () => {
   await renderApp({ isFirstRun: true, position: null });
   await press('I understand');
-  await press('Use my location');
+  await press('Continue');
 
   await press('Type an address');
   await typeText('Address or place', '18900 front');

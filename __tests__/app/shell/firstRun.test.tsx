@@ -13,7 +13,7 @@ test('granting location leads to Home', async () => {
   await renderApp({ isFirstRun: true });
 
   await press('I understand');
-  await press('Use my location');
+  await press('Continue');
 
   expect(screen.getByText('Star a route')).toBeOnTheScreen();
 });
@@ -22,16 +22,16 @@ test('denying location asks for a start point', async () => {
   await renderApp({ isFirstRun: true, position: null });
 
   await press('I understand');
-  await press('Use my location');
+  await press('Continue');
 
   expect(screen.getByRole('heading', { name: 'Add a start point' })).toBeOnTheScreen();
 });
 
 test('a visitor reaches Home with no location and no place', async () => {
-  await renderApp({ isFirstRun: true });
+  await renderApp({ isFirstRun: true, position: null });
 
   await press('I understand');
-  await press('Not now');
+  await press('Continue');
   await press('Just browse for now');
 
   expect(screen.getByText('Star a route')).toBeOnTheScreen();

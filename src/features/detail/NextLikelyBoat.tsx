@@ -27,7 +27,7 @@ export function NextLikelyBoat({ sailing, date, schedule, now }: Props) {
 
   const nextDate = shiftDate(date, 1);
   const needsNextDay = laterSailings.length < MIN_UPCOMING_COUNT && planningDates(today).includes(nextDate);
-  const nextDaySchedule = useSchedule(needsNextDay ? { route: direction.routeId, date: nextDate } : null);
+  const nextDaySchedule = useSchedule(needsNextDay ? { route: direction.routeId, date: nextDate } : null, now);
   const nextDaySailings = filterUpcoming(getDirectionSailings(nextDaySchedule, direction), now);
 
   const { likely } = useFirstLikelyPlan([...laterSailings, ...nextDaySailings], schedule, now);

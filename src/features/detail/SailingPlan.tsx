@@ -24,6 +24,7 @@ import { LeaveEarlyBanner } from '../odds/LeaveEarlyBanner';
 import { OddsExplanation } from '../odds/OddsExplanation';
 import { PlanCard } from '../odds/PlanCard';
 import { TripReadouts } from '../odds/TripReadouts';
+import { ApproximateLocationBanner } from '../places/ApproximateLocationBanner';
 import { StartPointRow } from '../places/StartPointRow';
 import { ArmReminder } from '../reminders/ArmReminder';
 import { Bulletins } from '../sailings/Bulletins';
@@ -67,6 +68,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
       <ArmReminder sailing={sailing} plan={plan} />
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
       {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
+      {!isPane && <ApproximateLocationBanner />}
       <TransitCoverageBanner travel={travel.data} />
       {upcoming.at(-1) === sailing && (
         <Banner tone="warning" icon="bedtime" title={t('odds.lastBoat.title')} body={t('odds.lastBoat.body')} />

@@ -50,7 +50,7 @@ export function StartPointSheet({ onClose }: { onClose(): void }) {
           icon="location-off"
           title={t(`places.start.${locationProblem}.title`)}
           body={t(`places.start.${locationProblem}.body`)}
-          action={<Button variant="secondary" label={t('places.start.openSettings')} onPress={openSystemSettings} />}
+          action={<Button variant="secondary" label={t('common.openSettings')} onPress={openSystemSettings} />}
         />
       )}
       <View role="radiogroup" aria-label={t('places.start.title')}>

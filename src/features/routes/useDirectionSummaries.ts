@@ -29,7 +29,10 @@ function getDirections(route: Route): Direction[] {
 /** Polls all routes and returns one summary for each direction. */
 export function useDirectionSummaries(now: Date): DirectionSummary[] {
   const today = useServiceDate(now);
-  const todaySchedules = useSchedules(ROUTES.map(({ id }) => ({ route: id, date: today })));
+  const todaySchedules = useSchedules(
+    ROUTES.map(({ id }) => ({ route: id, date: today })),
+    now,
+  );
   const summariesByRoute = ROUTES.map((route, index) => {
     const schedule = todaySchedules[index] as Schedule;
     return getDirections(route).map((direction) => ({
@@ -46,6 +49,7 @@ export function useDirectionSummaries(now: Date): DirectionSummary[] {
       );
       return isEndOfDay ? { route: id, date: shiftDate(today, 1) } : null;
     }),
+    now,
   );
 
   return summariesByRoute.flatMap((summaries, index) =>

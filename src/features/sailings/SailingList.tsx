@@ -1,6 +1,6 @@
 import { isPastSailing, type Sailing } from '@dockward/core';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SailingRow } from './SailingRow';
@@ -13,6 +13,9 @@ import { Column } from '../../ui/Column';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
+
+/** The first frame renders only this many rows, so the screen responds to the tap sooner. */
+const FIRST_FRAME_ROW_COUNT = 3;
 
 interface Props {
   sailings: Sailing[];
@@ -41,6 +44,7 @@ export function SailingList({
   const pullToRefresh = usePullToRefresh(schedule.refetch);
   const [showsPast, setShowsPast] = useState(false);
   const visibleSailings = showsPast ? sailings : sailings.filter((sailing) => !isPastSailing(sailing, now));
+  const maxRowCount = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
   const hiddenCount = sailings.length - visibleSailings.length;
 
   function renderEmpty() {
@@ -59,7 +63,7 @@ export function SailingList({
   return (
     <FlashList
       {...pullToRefresh}
-      data={visibleSailings}
+      data={visibleSailings.slice(0, maxRowCount)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <SailingRow sailing={item} schedule={schedule} now={now} selected={item.id === selectedId} onPress={onSelect} />

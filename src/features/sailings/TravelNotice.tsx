@@ -9,6 +9,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { PanelError } from '../../ui/PanelError';
 import { FarSideBanner } from '../odds/FarSideBanner';
+import { ApproximateLocationBanner } from '../places/ApproximateLocationBanner';
 import { StartPointSheet } from '../places/StartPointSheet';
 
 /** Explains, above the list, why the rows have no odds or doubtful ones. `sailing` is the next upcoming sailing. */
@@ -37,6 +38,7 @@ export function TravelNotice({ sailing, schedule, now }: { sailing: Sailing; sch
           action={<Button variant="secondary" label={t('odds.changeStart')} onPress={openSheet} />}
         />
       )}
+      <ApproximateLocationBanner />
       <FarSideBanner travel={travel.data} direction={directionOf(sailing)} />
       {!schedule.errorCode && <PanelError title={t(`odds.travelError.${mode}`)} feed={travel} />}
       {isSheetOpen && <StartPointSheet onClose={() => setIsSheetOpen(false)} />}

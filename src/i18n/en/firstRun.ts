@@ -11,13 +11,12 @@ export const firstRun = {
   },
   location: {
     title: 'Where are you leaving from?',
-    body: 'Dockward uses your location to work out how long you need to reach the terminal.',
+    body: 'Dockward uses your location to work out how long you need to reach the terminal. If you prefer not to share it, you can type an address.',
     foreground: 'Only while the app is open',
     foregroundDetail: 'Dockward never follows you in the background.',
     privacy: 'Rounded to about a block',
     privacyDetail: 'That is all that leaves your phone. There is no account.',
-    allow: 'Use my location',
-    decline: 'Not now',
+    continue: 'Continue',
   },
   startPoint: {
     title: 'Add a start point',

@@ -48,6 +48,10 @@ export const odds = {
     title: 'You are across the water',
     body: 'This drive to %{terminal} goes the long way round the Sound.',
   },
+  approximate: {
+    title: 'Your location is approximate',
+    body: 'Times may be off. Turn on precise location, or start from a saved place.',
+  },
   nearTerminal: { title: 'Near the terminal', body: 'These odds are for those not yet past the booth.' },
   lastBoat: { title: 'Last boat of the night', body: 'Miss it and the next one sails in the morning.' },
   travelError: { drive: 'Drive time unavailable', transit: 'Transit times unavailable' },

@@ -9,7 +9,6 @@ export const places = {
     none: 'No start point yet',
     device: 'Current location',
     deviceDetail: 'Wherever you are when you open Dockward',
-    openSettings: 'Open settings',
     denied: {
       summary: 'Needs your permission',
       title: 'Location is off for Dockward',

@@ -27,6 +27,7 @@ export const settings = {
     privacyServer:
       'Our server gets your start point, rounded to about a block, and the addresses you search for. It keeps a start point only for a reminder, and erases it within a day of the sailing.',
     credits: 'Credits',
+    policy: 'Privacy policy',
     operator: 'Washington State Ferries website',
   },
   credits: {

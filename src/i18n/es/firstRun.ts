@@ -13,13 +13,12 @@ export const firstRun: typeof english = {
   },
   location: {
     title: '¿Desde dónde sales?',
-    body: 'Dockward usa tu ubicación para calcular cuánto tardas en llegar a la terminal.',
+    body: 'Dockward usa tu ubicación para calcular cuánto tardas en llegar a la terminal. Si prefieres no compartirla, puedes escribir una dirección.',
     foreground: 'Solo con la app abierta',
     foregroundDetail: 'Dockward nunca te sigue en segundo plano.',
     privacy: 'Con precisión de una cuadra',
     privacyDetail: 'Es lo único que sale de tu teléfono. No hay cuentas.',
-    allow: 'Usar mi ubicación',
-    decline: 'Ahora no',
+    continue: 'Continuar',
   },
   startPoint: {
     title: 'Añade un punto de partida',

@@ -51,6 +51,10 @@ export const odds: typeof english = {
     title: 'Estás en la otra orilla',
     body: 'Este trayecto a %{terminal} da toda la vuelta al estrecho.',
   },
+  approximate: {
+    title: 'Tu ubicación es aproximada',
+    body: 'Las horas pueden variar. Activa la ubicación exacta o parte de un lugar guardado.',
+  },
   nearTerminal: { title: 'Cerca de la terminal', body: 'La probabilidad es para quien aún no pasó la caseta.' },
   lastBoat: { title: 'Último barco de la noche', body: 'Si lo pierdes, el siguiente sale por la mañana.' },
   travelError: { drive: 'Tiempo en auto no disponible', transit: 'Horarios de transporte no disponibles' },

@@ -11,7 +11,6 @@ export const places: typeof english = {
     none: 'Aún no hay punto de partida',
     device: 'Ubicación actual',
     deviceDetail: 'Donde estés al abrir Dockward',
-    openSettings: 'Abrir ajustes',
     denied: {
       summary: 'Necesita tu permiso',
       title: 'Dockward no tiene acceso a tu ubicación',

@@ -29,6 +29,7 @@ export const settings: typeof english = {
     privacyServer:
       'Nuestro servidor recibe tu punto de partida, con precisión de una cuadra, y las direcciones que buscas. Solo guarda el punto de partida de un aviso, y lo borra a más tardar un día después de la salida.',
     credits: 'Créditos',
+    policy: 'Política de privacidad',
     operator: 'Sitio de Washington State Ferries',
   },
   credits: {

@@ -25,6 +25,7 @@ const CREDITS = [
 
 export function AboutScreen() {
   const { t } = useI18n();
+  const privacyUrl: string | undefined = Constants.expoConfig?.extra?.privacyUrl;
   return (
     <Screen showBack title={t('settings.about.title')}>
       <ScrollContent>
@@ -47,6 +48,13 @@ export function AboutScreen() {
           </Card>
         </Section>
         <ListCard>
+          {privacyUrl ? (
+            <ListRow
+              icon="open-in-new"
+              title={t('settings.about.policy')}
+              onPress={() => void Linking.openURL(privacyUrl)}
+            />
+          ) : null}
           <ListRow
             icon="open-in-new"
             title={t('settings.about.operator')}
