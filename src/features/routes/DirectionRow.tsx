@@ -1,10 +1,11 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { FavoriteButton } from './FavoriteButton';
 import type { DirectionSummary } from './useDirectionSummaries';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useI18n } from '../../hooks/useI18n';
 import { joinAsSentence } from '../../i18n/join';
+import type { RoutesStackParams } from '../../lib/screenParams';
 import { spacing } from '../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
@@ -23,7 +24,7 @@ export function DirectionRow({
 }) {
   const i18n = useI18n();
   const { t, formatTime } = i18n;
-  const { openSailings } = useAppNavigation();
+  const navigation = useNavigation<NavigationProp<RoutesStackParams>>();
   const [nextSailing] = upcoming;
   const badge = nextSailing && getStatusBadge(i18n, nextSailing, now);
 
@@ -42,7 +43,7 @@ export function DirectionRow({
           badge?.label,
           nextSailing && formatSpaces(i18n, nextSailing),
         )}
-        onPress={() => openSailings(direction.id)}
+        onPress={() => navigation.navigate('Sailings', { directionId: direction.id })}
         style={styles.content}
       >
         <Text variant="strong">{formatDirection(direction)}</Text>

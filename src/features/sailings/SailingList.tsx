@@ -1,6 +1,6 @@
 import { isPastSailing, type Sailing } from '@dockward/core';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { Fragment, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SailingRow } from './SailingRow';
@@ -14,8 +14,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
 
-/** The first frame renders only this many rows, so the screen responds to the tap sooner. */
-const FIRST_FRAME_ROW_COUNT = 3;
+/** These rows render in the list header. FlashList needs several layout passes for its items, so those wait a frame. */
+const LEADING_ROW_COUNT = 2;
 
 interface Props {
   sailings: Sailing[];
@@ -44,7 +44,7 @@ export function SailingList({
   const pullToRefresh = usePullToRefresh(schedule.refetch);
   const [showsPast, setShowsPast] = useState(false);
   const visibleSailings = showsPast ? sailings : sailings.filter((sailing) => !isPastSailing(sailing, now));
-  const maxRowCount = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
+  const isFirstFrame = useDeferredValue(false, true);
   const hiddenCount = sailings.length - visibleSailings.length;
 
   function renderEmpty() {
@@ -60,33 +60,53 @@ export function SailingList({
     );
   }
 
+  function renderRow(sailing: Sailing) {
+    return (
+      <SailingRow
+        sailing={sailing}
+        schedule={schedule}
+        now={now}
+        selected={sailing.id === selectedId}
+        onPress={onSelect}
+      />
+    );
+  }
+
+  const controls = (
+    <Column gap="sm" style={styles.header}>
+      {header}
+      <Row wrap spread>
+        {hiddenCount > 0 && (
+          <Button
+            variant="text"
+            icon="history"
+            label={t('sailings.showEarlier', { count: hiddenCount })}
+            onPress={() => setShowsPast(true)}
+          />
+        )}
+        <Button variant="text" icon="swap-horiz" label={t('sailings.reverse')} onPress={onReverse} />
+      </Row>
+    </Column>
+  );
+
   return (
     <FlashList
       {...pullToRefresh}
-      data={visibleSailings.slice(0, maxRowCount)}
+      data={isFirstFrame ? [] : visibleSailings.slice(LEADING_ROW_COUNT)}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <SailingRow sailing={item} schedule={schedule} now={now} selected={item.id === selectedId} onPress={onSelect} />
-      )}
+      renderItem={({ item }) => renderRow(item)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <Column gap="sm" style={styles.header}>
-          {header}
-          <Row wrap spread>
-            {hiddenCount > 0 && (
-              <Button
-                variant="text"
-                icon="history"
-                label={t('sailings.showEarlier', { count: hiddenCount })}
-                onPress={() => setShowsPast(true)}
-              />
-            )}
-            <Button variant="text" icon="swap-horiz" label={t('sailings.reverse')} onPress={onReverse} />
-          </Row>
-        </Column>
+        <>
+          {controls}
+          {visibleSailings.length > 0
+            ? visibleSailings
+                .slice(0, LEADING_ROW_COUNT)
+                .map((sailing) => <Fragment key={sailing.id}>{renderRow(sailing)}</Fragment>)
+            : renderEmpty()}
+        </>
       }
-      ListEmptyComponent={renderEmpty()}
     />
   );
 }
