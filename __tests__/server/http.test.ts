@@ -32,6 +32,12 @@ test('a caller past the rate limit gets 429 and is told when to return', async (
   expect(Number(third.headers['retry-after'])).toBeGreaterThan(0);
 });
 
+test('unauthenticated requests count toward the rate limit', async () => {
+  const server = await startServer({ overrides: { requestsPerMinute: 1 } });
+  await server.get('/reminders');
+  expect((await server.get('/reminders')).statusCode).toBe(429);
+});
+
 test('a trailing slash is ignored', async () => {
   expect((await (await startServer()).get('/sailings/?route=sea-bi')).statusCode).toBe(200);
 });

@@ -5,15 +5,20 @@ import { isOutage } from '../db/database';
 
 export const BODY_LIMIT_BYTES = 16 * 1024;
 
-function namedFields({ validation = [], validationContext }: FastifyError): string {
+/** "/transitOption/legs/0/mode" becomes "transitOption.legs.mode". */
+function formatFieldPath(instancePath: string): string {
+  return instancePath.replace(/\/\d+/g, '').slice(1).replaceAll('/', '.');
+}
+
+function formatValidationErrors({ validation = [], validationContext }: FastifyError): string {
   return validation
-    .map(({ instancePath, message }) => `${instancePath.split('/')[1] || validationContext}: ${message}`)
+    .map(({ instancePath, message }) => `${formatFieldPath(instancePath) || validationContext}: ${message}`)
     .join('; ');
 }
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.validation) return new Refusal('bad_request', namedFields(error));
+  if (error.validation) return new Refusal('bad_request', formatValidationErrors(error));
   if (error.statusCode === 413) return new Refusal('too_large', `The body is over ${BODY_LIMIT_BYTES} bytes.`);
   if (error.statusCode === 415) return new Refusal('bad_request', 'Content-Type: expected application/json');
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);

@@ -32,8 +32,8 @@ function authenticateDevice(request: Pick<FastifyRequest, 'headers'>, claimedDev
   return deviceId;
 }
 
-/** Runs before the body is parsed, so that an unauthenticated request gets 401 whatever its body. */
-async function onRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+/** Runs after the rate limit and before the body is parsed, so that an unauthenticated request gets 401 whatever its body. */
+async function preParsing(request: FastifyRequest, reply: FastifyReply): Promise<void> {
   reply.header('cache-control', 'no-store');
   authenticateDevice(request);
 }
@@ -43,7 +43,7 @@ export function registerReminderRoutes(api: Api, context: ReminderContext): void
 
   api.post(
     '/reminders',
-    { onRequest, schema: { security, body: ReminderRequest, response: { 200: Reminder, 201: Reminder } } },
+    { preParsing, schema: { security, body: ReminderRequest, response: { 200: Reminder, 201: Reminder } } },
     async (request, reply) => {
       const { reminder, isNew } = await armReminder(context, authenticateDevice(request), request.body);
       return reply.code(isNew ? 201 : 200).send(reminder);
@@ -52,19 +52,19 @@ export function registerReminderRoutes(api: Api, context: ReminderContext): void
 
   api.get(
     '/reminders',
-    { onRequest, schema: { security, querystring: DeviceQuery.partial(), response: { 200: RemindersReply } } },
+    { preParsing, schema: { security, querystring: DeviceQuery.partial(), response: { 200: RemindersReply } } },
     async (request) => ({ reminders: await listReminders(context, authenticateDevice(request, request.query.device)) }),
   );
 
   api.patch(
     '/reminders/:id',
-    { onRequest, schema: { security, params: IdParams, body: ReminderPatch, response: { 200: Reminder } } },
+    { preParsing, schema: { security, params: IdParams, body: ReminderPatch, response: { 200: Reminder } } },
     (request) => updateReminder(context, authenticateDevice(request), request.params.id, request.body),
   );
 
   api.delete(
     '/reminders/:id',
-    { onRequest, schema: { security, params: IdParams, response: { 204: NoContent } } },
+    { preParsing, schema: { security, params: IdParams, response: { 204: NoContent } } },
     async (request, reply) => {
       await deleteReminder(context, authenticateDevice(request), request.params.id);
       return reply.code(204).send();
@@ -74,7 +74,7 @@ export function registerReminderRoutes(api: Api, context: ReminderContext): void
   // `device` is required here, so that a DELETE with a missing id cannot erase everything.
   api.delete(
     '/reminders',
-    { onRequest, schema: { security, querystring: DeviceQuery, response: { 204: NoContent } } },
+    { preParsing, schema: { security, querystring: DeviceQuery, response: { 204: NoContent } } },
     async (request, reply) => {
       await eraseDevice(context, authenticateDevice(request, request.query.device));
       return reply.code(204).send();

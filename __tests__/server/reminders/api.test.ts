@@ -31,6 +31,12 @@ describe('POST /reminders', () => {
     expect((await createClient(api).armReminder()).json()).toMatchObject({ state: 'armed', pushToken: null });
   });
 
+  test('names a nested field that is invalid', async () => {
+    const response = await server.armReminder({ transitOption: { ...aBus(50, 70), walkMin: 'five' } });
+
+    expect(response.json().error.message).toMatch(/^transitOption\.walkMin: /);
+  });
+
   test('stores the origin at 3 decimals', async () => {
     await server.armReminder({ originLat: 47.712345, originLon: -122.567891 });
 
