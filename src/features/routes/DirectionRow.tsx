@@ -63,5 +63,5 @@ export function DirectionRow({
 const styles = StyleSheet.create({
   row: { paddingRight: spacing.xs, columnGap: 0 },
   content: { flex: 1, paddingLeft: spacing.lg, paddingVertical: 10 },
-  status: { minHeight: 24 },
+  status: { minHeight: 24, alignContent: 'center' },
 });

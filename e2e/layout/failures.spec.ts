@@ -1,0 +1,41 @@
+import { defineLayoutTests } from './matrix';
+import { POULSBO } from '../../dev/fixtures/places';
+import { inMinutes } from '../../dev/fixtures/rows';
+import { scriptedFerries } from '../../dev/server/ferries';
+
+const ferries = scriptedFerries({
+  sailings: [{ at: inMinutes(60), spaces: 40 }],
+  boats: [{ scheduled: inMinutes(60) }],
+});
+
+defineLayoutTests('Loading and failures', async ({ page, t, startApp, clickButton, checkState }) => {
+  await page.route('**/drive-time?*', (route) => route.abort());
+  const app = await startApp({ ferries });
+  await clickButton(/Seattle.*Bainbridge,/);
+  await clickButton(/^1:00/);
+  await checkState('detail-drive-error', t('odds.travelError.drive'));
+
+  await page.route('**/sailings?*', async (route) => {
+    const reply = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...reply, sailings: [] } });
+  });
+  await app.advanceTime(1);
+  await checkState('detail-not-found', t('odds.notFound.title'));
+
+  await clickButton(t('common.back'));
+  await page.route('**/sailings?*', () => undefined);
+  await page.getByRole('radio').nth(3).click();
+  await page.getByRole('progressbar').waitFor();
+  await checkState('sailings-loading', t('sailings.reverse'));
+
+  // An invalid time makes date formatting throw during rendering.
+  await page.evaluate(() => sessionStorage.setItem('stoppedAt', 'invalid'));
+  await checkState('render-error', t('common.crashed.title'));
+});
+
+defineLayoutTests('Doubtful start point', async ({ page, t, startApp, clickButton, checkState }) => {
+  await startApp({ ferries, driveMin: null });
+  await page.context().setGeolocation({ latitude: POULSBO.lat, longitude: POULSBO.lon, accuracy: 3_000 });
+  await clickButton(/Seattle.*Bainbridge,/);
+  await checkState('sailings-far-side', t('odds.farSide.title'));
+});
