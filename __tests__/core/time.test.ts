@@ -1,10 +1,14 @@
-import { clockText, offsetAt, offsetOf, planningDates, serviceDateAt, toIso } from '@dockward/core';
+import { clockText, epochMs, offsetAt, offsetOf, planningDates, serviceDateAt, toIso } from '@dockward/core';
 import fc from 'fast-check';
 
 const instantArbitrary = fc
   .integer({ min: 1_700_000_000, max: 2_000_000_000 })
   .map((seconds) => new Date(seconds * 1000));
 const offsetArbitrary = fc.constantFrom(-480, -420, 0, 330);
+
+test('epochMs keeps the milliseconds of a Date', () => {
+  expect(epochMs(new Date(1_500))).toBe(1_500);
+});
 
 test('toIso preserves the instant', () => {
   fc.assert(

@@ -44,6 +44,10 @@ describe('getOddsCurve', () => {
     expect([start, end, percents.length]).toEqual([NOW, createTime(40), 41]);
   });
 
+  test('has 50% at the minute that puts the rider at the terminal exactly at the deadline', () => {
+    expect(getOddsCurve(planDrive(aSailing()), [], NOW).percents[20]).toBe(50);
+  });
+
   test('starts 30 minutes before a leave-by that is over 3 hours ahead', () => {
     expect(getOddsCurve(planDrive(aSailing({ scheduledDepart: inMinutes(350) })), [], NOW).start).toEqual(
       createTime(270),
@@ -69,4 +73,10 @@ test.each([
 ])('leaving by transit in %i minutes gives %i percent', (minutes, expectedPercent) => {
   const options = [aBus(15, 42), aBus(3, 30)];
   expect(getPercentLeavingAt(planTransit(aSailing(), options), options, createTime(minutes))).toBe(expectedPercent);
+});
+
+test('a walk has the odds of starting at the given time', () => {
+  const options = [{ ...aBus(0, 20), mode: 'walk' }];
+  // The slack is 50 - (20 + 20) = 10 minutes, and logistic(10 / 5) is 0.88.
+  expect(getPercentLeavingAt(planTransit(aSailing(), options), options, createTime(20))).toBe(88);
 });

@@ -2,7 +2,7 @@ import { advisedEarlyMin, oddsLeavingAt } from '@dockward/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 
-import { aBus, aSailing, counted, delayed, inMinutes, NOW } from '../../../dev/fixtures/rows';
+import { aBus, aDrive, aSailing, counted, delayed, inMinutes, NOW } from '../../../dev/fixtures/rows';
 import { createSamples, createTime, planDrive, planTransit } from '../../support/plans';
 
 /** Departs at 3:00 PM. The default leave-by is in 130 minutes. */
@@ -27,6 +27,10 @@ describe('the deck is filling', () => {
 
   test('does not apply when leaving now is unlikely', () => {
     expect(planDrive(counted(createLaterSailing(), 25, 1)).leaveEarly).toBeNull();
+  });
+
+  test('does not apply when the odds are tight for lack of time', () => {
+    expect(planDrive(counted(aSailing(), 190), { drive: aDrive(35), bufferMin: 0 }).leaveEarly).toBeNull();
   });
 
   test('does not apply when the odds are likely', () => {
@@ -124,6 +128,10 @@ describe('the boat may make up time', () => {
 
   test('gives a walk-on the earlier connection', () => {
     expect(planTransit(delayed(aSailing(), 0, 30), [aBus(15, 42), aBus(45, 72)]).leaveEarly.at).toEqual(createTime(15));
+  });
+
+  test('does not apply to a walk-on with no earlier connection', () => {
+    expect(planTransit(delayed(aSailing(), 0, 30), [aBus(45, 72)]).leaveEarly).toBeNull();
   });
 
   test('does not apply to a detected delay', () => {

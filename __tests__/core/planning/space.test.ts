@@ -1,8 +1,8 @@
-import { deckOf, fillRate, fillTrend, isStale, movingMinutes, spacesAt } from '@dockward/core';
+import { deckOf, fillRate, fillTrend, findOldestStaleTime, isStale, movingMinutes, spacesAt } from '@dockward/core';
 import fc from 'fast-check';
 
 import { aSailing, counted, inMinutes, NOW } from '../../../dev/fixtures/rows';
-import { createSamples } from '../../support/plans';
+import { createSamples, createTime } from '../../support/plans';
 
 describe('fillRate', () => {
   test.each([
@@ -90,4 +90,14 @@ test.each([
   [5.1, true],
 ])('data %d minutes old: stale is %s', (ageMin, expected) => {
   expect(isStale(inMinutes(-ageMin), NOW)).toBe(expected);
+});
+
+describe('findOldestStaleTime', () => {
+  test('returns the oldest of the stale times', () => {
+    expect(findOldestStaleTime([inMinutes(-6), null, inMinutes(-9), inMinutes(-1)], NOW)).toEqual(createTime(-9));
+  });
+
+  test('returns null when every time is fresh or missing', () => {
+    expect(findOldestStaleTime([inMinutes(-5), null, undefined], NOW)).toBeNull();
+  });
 });

@@ -27,6 +27,72 @@ function runSteps(steps, { leadMin = 5, ...usage } = {}) {
   return { status, events, kinds: events.map(({ kind }) => kind) };
 }
 
+describe('"Time to leave"', () => {
+  test.each([
+    [64.9, []],
+    [65, ['timeToLeave']],
+  ])('with leave-by at minute 70 and a 5-minute lead, minute %d issues %j', (minute, expected) => {
+    expect(runSteps([{ minute }]).kinds).toEqual(expected);
+  });
+
+  test('reports no change when the leave-by has not moved', () => {
+    expect(runSteps([{ minute: 65 }]).events[0].changedFrom).toBeNull();
+  });
+});
+
+describe('expiry', () => {
+  test.each([
+    [127, 'notified'],
+    [127.1, 'expired'],
+  ])('with an effective departure at minute 127, the state at minute %d is %s', (minute, expectedState) => {
+    expect(runSteps([{ minute, delayMin: 7 }]).status.state).toBe(expectedState);
+  });
+
+  test('a reported departure expires the reminder without a notice', () => {
+    expect(runSteps([{ minute: 66, leaveBy: 80, sailingState: 'departed' }])).toMatchObject({
+      kinds: [],
+      status: { state: 'expired' },
+    });
+  });
+
+  test('a reversed departure restores the state that follows "Time to leave"', () => {
+    const steps = [{ minute: 65 }, { minute: 110, sailingState: 'departed' }, { minute: 112 }];
+
+    expect(runSteps(steps).status.state).toBe('notified');
+  });
+
+  test('a reminder expires while the board does not have the sailing', () => {
+    expect(runSteps([{ minute: 121, sailingState: 'unknown' }]).status.state).toBe('expired');
+  });
+});
+
+describe('device limits', () => {
+  const reversedCancellation = [{ minute: 2, sailingState: 'cancelled' }, { minute: 4 }];
+
+  test.each([
+    [19, ['timeToLeave']],
+    [20, []],
+  ])('after %i pushes, a due "Time to leave" issues %j', (pushCount, expected) => {
+    expect(runSteps([{ minute: 65 }], { pushCount }).kinds).toEqual(expected);
+  });
+
+  test.each([
+    [18, ['windowChanged']],
+    [19, []],
+  ])('after %i pushes, with "Time to leave" still owed, a shift issues %j', (pushCount, expected) => {
+    expect(runSteps([{ minute: 2, leaveBy: 62 }], { pushCount }).kinds).toEqual(expected);
+  });
+
+  test.each([
+    [{ otherLiveCount: 9 }, 'armed'],
+    [{ otherLiveCount: 10 }, 'cancelled'],
+    [{ pushCount: 18 }, 'armed'],
+    [{ pushCount: 19 }, 'cancelled'],
+  ])('with initial usage %j, a reversed cancellation leaves the reminder %s', (usage, expectedState) => {
+    expect(runSteps(reversedCancellation, usage).status.state).toBe(expectedState);
+  });
+});
+
 describe('"Window changed"', () => {
   test.each([
     [66, []],
@@ -35,6 +101,52 @@ describe('"Window changed"', () => {
     [75, ['windowChanged']],
   ])('a leave-by moved from minute 70 to %i issues %j', (leaveBy, expected) => {
     expect(runSteps([{ minute: 2, leaveBy }]).kinds).toEqual(expected);
+  });
+
+  test('leaves the reminder in the changed state', () => {
+    const steps = [2, 4].map((minute) => ({ minute, leaveBy: 62 }));
+
+    expect(runSteps(steps).status.state).toBe('changed');
+  });
+
+  test('is issued once small shifts add up to 5 minutes', () => {
+    const steps = [
+      { minute: 2, leaveBy: 67 },
+      { minute: 4, leaveBy: 65 },
+    ];
+
+    expect(runSteps(steps).events).toMatchObject([{ kind: 'windowChanged', at: getTime(4) }]);
+  });
+
+  test.each([
+    [11.9, [1]],
+    [12, [1, 2]],
+  ])('after one at minute 2, a shift at minute %d gives the sequence numbers %j', (minute, expected) => {
+    const { events } = runSteps([
+      { minute: 2, leaveBy: 62 },
+      { minute, leaveBy: 54 },
+    ]);
+
+    expect(events.map(({ sequence }) => sequence)).toEqual(expected);
+  });
+
+  test('is not throttled by "Time to leave"', () => {
+    expect(runSteps([{ minute: 65 }, { minute: 67, leaveBy: 80 }]).kinds).toEqual(['timeToLeave', 'windowChanged']);
+  });
+
+  test('is issued for a new obstacle although the leave-by has not moved', () => {
+    expect(runSteps([{ minute: 2, obstacle: 'noConnection' }]).kinds).toEqual(['windowChanged']);
+  });
+
+  test('is issued when only the old leave-by is past', () => {
+    expect(runSteps([{ minute: 65 }, { minute: 75, leaveBy: 85 }]).kinds).toEqual(['timeToLeave', 'windowChanged']);
+  });
+
+  test.each([
+    ['old', { minute: 70, leaveBy: 60 }],
+    ['new', { minute: 80, leaveBy: 80 }],
+  ])('is not issued when the %s leave-by is now and the other is past', (_description, step) => {
+    expect(runSteps([{ minute: 65 }, step]).kinds).toEqual(['timeToLeave']);
   });
 
   test('is not issued when both leave-by times are past', () => {
@@ -78,6 +190,16 @@ describe('"Leave early"', () => {
       'timeToLeave',
       'leaveEarly',
     ]);
+  });
+
+  test('is still issued after a "Window changed" that carried its time', () => {
+    const steps = [2, 55].map((minute) => ({ minute, leaveBy: 80, leaveEarly }));
+
+    expect(runSteps(steps).kinds).toEqual(['windowChanged', 'leaveEarly']);
+  });
+
+  test('is not issued for a cancelled sailing', () => {
+    expect(runSteps([{ minute: 55, leaveEarly, sailingState: 'cancelled' }]).kinds).toEqual(['cancelled']);
   });
 
   test('sets the next due time', () => {

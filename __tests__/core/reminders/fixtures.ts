@@ -13,6 +13,7 @@ export function createTestEstimate(fields = {}) {
     timeOnly: false,
     connection: null,
     obstacle: null,
+    lookupFailedAt: null,
     ...fields,
   };
 }

@@ -13,6 +13,8 @@ import {
 } from '../../support/tracking';
 
 const SECOND_VESSEL = { vesselId: 37, vesselName: 'Wenatchee', vesselPosition: 2 };
+const BEHIND = { kind: 'behind', boat: { position: 1, name: null }, minutes: 25 };
+const WAIT = { kind: 'wait', terminalId: SEATTLE, arriveTerminalId: null, minutes: 60 };
 
 const buildSailing = (minute, fields) => buildTrackedSailing(SEATTLE, BAINBRIDGE, minute, fields);
 
@@ -28,7 +30,6 @@ function publishEffects(...effects) {
 }
 
 describe('a vessel is behind', () => {
-  const BEHIND = { kind: 'behind', boat: { position: 1, name: null }, minutes: 25 };
   const WHOLE_ROUTE = { ...BEHIND, boat: { position: null, name: null } };
 
   const getDelayMin = (sailing, effects, departures = []) =>
@@ -49,6 +50,12 @@ describe('a vessel is behind', () => {
     expect(getDelayMin(buildSailing(30, SECOND_VESSEL), [BEHIND])).toBeUndefined();
   });
 
+  test('a sailing with no known vessel is unaffected by a bulletin that names one', () => {
+    const effect = { ...BEHIND, boat: { position: null, name: 'Tacoma' } };
+
+    expect(getDelayMin(buildSailing(30, { vesselName: null }), [effect])).toBeUndefined();
+  });
+
   test('a bulletin that names no vessel applies to every vessel', () => {
     expect(getDelayMin(buildSailing(30, SECOND_VESSEL), [WHOLE_ROUTE])).toBe(25);
   });
@@ -66,6 +73,8 @@ describe('a vessel is behind', () => {
     ['a newer bulletin replaces it', [{ ...BEHIND, minutes: 15, published: 10 }, BEHIND], 15],
     ['"back on schedule" ends it', [BEHIND, { ...BEHIND, minutes: 0, published: 10 }], undefined],
     ['withdrawal ends it', [{ ...BEHIND, withdrawn: 10 }], undefined],
+    ['a newer posted wait does not end it', [BEHIND, { ...WAIT, published: 10 }], 25],
+    ['5 minutes is a delay', [{ ...BEHIND, minutes: 5 }], 5],
     ['under 5 minutes is no delay', [{ ...BEHIND, minutes: 4 }], undefined],
   ])('%s', (_description, effects, expectedMin) => {
     expect(getDelayMin(buildSailing(30), effects)).toBe(expectedMin);
@@ -73,6 +82,7 @@ describe('a vessel is behind', () => {
 
   test.each([
     ['lapses when the vessel leaves 10 minutes better', buildDeparture(0, 15), undefined],
+    ['lapses when the vessel leaves on time at the moment of publication', buildDeparture(0, 0), undefined],
     ['stands when the vessel leaves 9 minutes better', buildDeparture(0, 16), 25],
     ['stands when the vessel left on time before publication', buildDeparture(-40, 0), 25],
     ['stands when the other vessel leaves on time', buildDeparture(5, 0, SECOND_VESSEL), 25],
@@ -108,6 +118,7 @@ describe('sailings are cancelled', () => {
     ['another terminal', [{ ...CANCELLED, departTerminalId: BAINBRIDGE }], false],
     ['another time', [{ ...CANCELLED, scheduledDepart: toTime(35) }], false],
     ['a withdrawn cancellation', [{ ...CANCELLED, withdrawn: 10 }], true],
+    ['a cancellation followed by a delay', [CANCELLED, { ...BEHIND, published: 10 }], true],
     ['a reversal', [CANCELLED, REINSTATED], false],
     ['a withdrawn reversal', [CANCELLED, { ...REINSTATED, withdrawn: 10 }], false],
   ])('%s', (_description, effects, expected) => {
@@ -122,6 +133,17 @@ describe('sailings are cancelled', () => {
     const effects = publishEffects({ ...CANCELLED, departTerminalId: VASHON, arriveTerminalId: FAUNTLEROY });
 
     expect(isCancelledByBulletin(rows[1], rows, effects)).toBe(expected);
+  });
+
+  test.each([
+    ['from another terminal', buildTrackedSailing(FAUNTLEROY, VASHON, 30)],
+    ['to a destination that the vessel serves at another time', buildTrackedSailing(VASHON, FAUNTLEROY, 90)],
+  ])('a sailing is unaffected by a simultaneous cancellation %s', (_description, other) => {
+    const sailing = buildTrackedSailing(VASHON, SOUTHWORTH, 30);
+    const { departTerminalId, arriveTerminalId } = other;
+    const effects = publishEffects({ ...CANCELLED, departTerminalId, arriveTerminalId });
+
+    expect(isCancelledByBulletin(sailing, [sailing, other], effects)).toBe(false);
   });
 
   test('the newest bulletin decides, in whatever order the feed lists them', () => {
@@ -141,8 +163,6 @@ describe('sailings are cancelled', () => {
 });
 
 describe('a wait for drivers is posted', () => {
-  const WAIT = { kind: 'wait', terminalId: SEATTLE, arriveTerminalId: null, minutes: 60 };
-
   const getWaitMin = (sailingMinute, nowMinute, effects = [WAIT]) =>
     findPostedWaitMin(buildSailing(sailingMinute), publishEffects(...effects), toTime(nowMinute));
 

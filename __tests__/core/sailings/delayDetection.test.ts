@@ -76,6 +76,13 @@ describe('a docked vessel', () => {
     expect(tracker.getDelayMin(first)).toBe(10);
   });
 
+  test('whose approach was not observed gets no turnaround', () => {
+    tracker.poll(0, buildReport(first));
+    tracker.poll(53, buildReport(second));
+
+    expect(tracker.getDelayMin(second)).toBe(0);
+  });
+
   test('delays both rows of a departure that serves two destinations', () => {
     const rows = [buildTrackedSailing(FAUNTLEROY, VASHON, 0), buildTrackedSailing(FAUNTLEROY, SOUTHWORTH, 0)];
     tracker = createFleetTracker(rows);
@@ -103,6 +110,14 @@ describe('a vessel under way', () => {
     expect([second, third].map(tracker.getDelayMin)).toEqual([70, 0]);
   });
 
+  test('delays only the first of its sailings from the destination', () => {
+    const following = { ...second, id: 'following', scheduledDepart: toTime(110) };
+    tracker = createFleetTracker([first, second, following]);
+    tracker.poll(85, buildReport(first, { leftDock: 80, eta: 115 }));
+
+    expect([second, following].map(tracker.getDelayMin)).toEqual([70, 0]);
+  });
+
   test('with no reported destination delays the next sailing from the scheduled destination', () => {
     tracker.poll(25, buildReport(first, { leftDock: 20, eta: 57, arrivingTerminalId: null }));
 
@@ -121,6 +136,14 @@ describe('a vessel under way', () => {
     tracker.poll(25, buildReport(first, { leftDock: 20, eta: 110 }));
 
     expect(tracker.getState(second).arrival).toEqual(toTime(20 + 35 + 5));
+  });
+
+  test('has its ETA capped by its current crossing, not by that of its next sailing', () => {
+    const rows = [buildTrackedSailing(VASHON, FAUNTLEROY, 0), buildTrackedSailing(FAUNTLEROY, SOUTHWORTH, 30)];
+    tracker = createFleetTracker(rows);
+    tracker.poll(5, buildReport(rows[0], { leftDock: 2, eta: 110 }));
+
+    expect(tracker.getState(rows[1]).arrival).toEqual(toTime(2 + 20 + 5));
   });
 
   test('has its ETA capped at now once the crossing is overdue', () => {
@@ -142,6 +165,13 @@ describe('a vessel under way', () => {
     expect(tracker.getDelayMin(second)).toBe(12);
   });
 
+  test('keeps the delay when it loses LeftDock', () => {
+    tracker.poll(25, buildReport(first, { leftDock: 20, eta: 57 }));
+    tracker.poll(26, buildReport(first, { atDock: false }));
+
+    expect(tracker.getDelayMin(second)).toBe(12);
+  });
+
   test('drops the delay when it makes up the time', () => {
     tracker.poll(25, buildReport(first, { leftDock: 15, eta: 53 }));
     tracker.poll(35, buildReport(first, { leftDock: 15, eta: 46 }));
@@ -158,6 +188,21 @@ describe('a vessel that arrives late', () => {
     tracker.poll(59, buildReport(second));
 
     expect(tracker.getDelayMin(second)).toBe(12);
+  });
+
+  test('takes its arrival from the first docked report, not from its ETA', () => {
+    tracker.poll(59, buildReport(second));
+
+    expect(tracker.getDelayMin(second)).toBe(59 + 5 - 50);
+  });
+
+  test.each([
+    ['another vessel docks at the terminal', buildReport(second, { id: 17, scheduledDepart: null })],
+    ['it docks at another terminal', buildReport(first, { scheduledDepart: null })],
+  ])('has not arrived when %s', (_description, report) => {
+    tracker.poll(59, report);
+
+    expect(tracker.getState(second)).toMatchObject({ docked: false, arrival: toTime(57) });
   });
 
   test('keeps the delay while it reports no scheduled time', () => {

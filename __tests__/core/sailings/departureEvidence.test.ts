@@ -34,6 +34,37 @@ describe('a sailing has departed', () => {
     expect(listDeparted()).toEqual([first, second, third]);
   });
 
+  test('when its vessel, last observed loading for it, reports LeftDock for a later sailing', () => {
+    tracker.poll(0, buildReport(first));
+    tracker.poll(103, buildReport(third, { leftDock: 101 }));
+
+    expect(listDeparted()).toContain(first);
+  });
+
+  test.each([
+    ['is 20 minutes early', { leftDock: -20 }],
+    ['is over 90 minutes late', { leftDock: 95 }],
+    ['is reported together with AtDock', { leftDock: 2, atDock: true }],
+  ])('when LeftDock %s', (_description, fields) => {
+    tracker.poll(fields.leftDock + 1, buildReport(first, fields));
+
+    expect(listDeparted()).toEqual([first]);
+  });
+
+  test.each(['vesselId', 'vesselPosition'])('when its vessel moves on and the timetable omits only %s', (field) => {
+    const rows = [first, second].map((sailing) => ({ ...sailing, [field]: null }));
+    tracker = createFleetTracker(rows);
+    tracker.poll(40, buildReport(second));
+
+    expect(listDeparted(rows)).toEqual([rows[0]]);
+  });
+
+  test('when its replacement vessel moves on and an out-of-service vessel still reports it', () => {
+    tracker.poll(40, buildReport(first, { inService: false }), buildReport(second, KALEETAN));
+
+    expect(listDeparted()).toEqual([first]);
+  });
+
   test('when its vessel is docked at another terminal for a later sailing', () => {
     tracker.poll(40, buildReport(second));
 
@@ -111,16 +142,33 @@ describe('a sailing has not departed', () => {
     expect(tracker.getState(first)).toMatchObject({ departed: false, leftDock: null, delay: { minutes: 12 } });
   });
 
-  test('when another vessel leaves on a later sailing', () => {
-    const following = buildTrackedSailing(SEATTLE, BAINBRIDGE, 45, SECOND_VESSEL);
-    tracker = createFleetTracker([first, following]);
-    tracker.poll(47, buildReport(following, { leftDock: 46 }));
+  test('when a stale position shows its vessel leaving on the preceding sailing', () => {
+    tracker.poll(70, buildReport(first, { leftDock: 60, updatedAt: 61 }));
 
-    expect(listDeparted([first, following])).toEqual([following]);
+    expect(listDeparted()).not.toContain(second);
   });
+
+  test('when its vessel is docked for it after reporting LeftDock only for a later sailing', () => {
+    tracker.poll(55, buildReport(second, { leftDock: 54 }));
+    tracker.poll(56, buildReport(first));
+
+    expect(listDeparted()).toEqual([]);
+  });
+
+  test.each([SECOND_VESSEL, { vesselId: 37 }, { vesselPosition: 2 }])(
+    'when a later sailing with %j leaves',
+    (vessel) => {
+      const following = buildTrackedSailing(SEATTLE, BAINBRIDGE, 45, vessel);
+      tracker = createFleetTracker([first, following]);
+      tracker.poll(47, buildReport(following, { leftDock: 46 }));
+
+      expect(listDeparted([first, following])).toEqual([following]);
+    },
+  );
 
   test.each([
     ['reports its destination', {}],
+    ['is not in the timetable', KALEETAN],
     ['reports no destination', { arrivingTerminalId: null }],
   ])('when another vessel leaves the same terminal at the same time and %s', (_description, fields) => {
     const rows = [
@@ -184,6 +232,12 @@ describe('vessel assignment', () => {
   test('a replacement vessel takes over the rest of the rotation', () => {
     tracker.poll(3, buildReport(first, { leftDock: 2 }));
     tracker.poll(45, buildReport(second, KALEETAN));
+
+    expect(listVesselNames()).toEqual(['Tacoma', 'Kaleetan', 'Kaleetan', 'Kaleetan']);
+  });
+
+  test('of two vessels on one rotation, the one on the later sailing takes the remaining sailings', () => {
+    tracker.poll(45, buildReport(second, KALEETAN), buildReport(first));
 
     expect(listVesselNames()).toEqual(['Tacoma', 'Kaleetan', 'Kaleetan', 'Kaleetan']);
   });

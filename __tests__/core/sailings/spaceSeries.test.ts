@@ -59,6 +59,10 @@ test('a later sailing that reverts to full capacity keeps its last count', () =>
   expect(listCounts(recordReadings(40, UNCOUNTED))).toEqual([40]);
 });
 
+test('the next sailing can return to full capacity', () => {
+  expect(listCounts(recordReadings(190, CAPACITY))).toEqual([190, CAPACITY]);
+});
+
 test.each([
   ['vessel', { vesselId: 17 }],
   ['capacity', { capacity: 140 }],
@@ -79,6 +83,12 @@ test('samples are kept for 3 hours', () => {
   const series = recordReadings(50, 49, 48);
 
   expect(listCounts(pruneSpaceSeries(series, toTime(SAMPLE_RETENTION_MIN + 1)))).toEqual([49, 48]);
+});
+
+test('pruning returns the same object when no sample has expired', () => {
+  const series = recordReadings(50, 49);
+
+  expect(pruneSpaceSeries(series, toTime(2))).toBe(series);
 });
 
 test('samples stay in strictly increasing time order, even if the clock is set back', () => {

@@ -49,6 +49,7 @@ describe('pickConnection', () => {
     createBus(29, 59),
   ];
   const options = [tightest, tight, comfortable, early];
+  const fullList = Array.from({ length: MAX_RIDE_OPTIONS }, (_, index) => createBus(10 + index, 40 + index));
 
   test('defaults to the latest option with 6 minutes to spare', () => {
     expect(pickConnection(options, null, DEADLINE, NOW)).toBe(comfortable);
@@ -56,6 +57,10 @@ describe('pickConnection', () => {
 
   test('moves to the next option once the default has left', () => {
     expect(pickConnection(options, null, DEADLINE, new Date(inMinutes(25)))).toBe(tight);
+  });
+
+  test('defaults to the earliest option when none has 6 minutes to spare', () => {
+    expect(pickConnection([tightest, createBus(27, 57), tight], null, DEADLINE, NOW)).toBe(tight);
   });
 
   test('returns undefined once every option has left', () => {
@@ -74,13 +79,36 @@ describe('pickConnection', () => {
     expect(pickConnection(options, createBus(15, 45), DEADLINE, NOW)).toBe(early);
   });
 
+  test.each([24, 26])(
+    'replaces a withdrawn choice at minute %i with the latest that has 6 minutes to spare',
+    (minute) => {
+      expect(pickConnection(options, createBus(minute, 50, '91'), DEADLINE, NOW)).toBe(comfortable);
+    },
+  );
+
   test('drops a withdrawn choice that was the earliest of a short list', () => {
     expect(pickConnection(options, createBus(2, 32), DEADLINE, NOW)).toBe(early);
   });
 
   test('keeps a choice that later options pushed off a full list', () => {
-    const fullList = Array.from({ length: MAX_RIDE_OPTIONS }, (_, index) => createBus(10 + index, 40 + index));
     expect(pickConnection(fullList, early, DEADLINE, NOW)).toBe(early);
+  });
+
+  test.each([10, 12])('drops a withdrawn choice at minute %i, which a full list would include', (minute) => {
+    expect(fullList).toContain(pickConnection(fullList, createBus(minute, 45, '91'), DEADLINE, NOW));
+  });
+
+  test('does not count a walk toward a full list', () => {
+    const rides = fullList.slice(1);
+    expect(pickConnection([...rides, { ...createWalk(50), departAt: inMinutes(20) }], early, DEADLINE, NOW)).toBe(
+      rides[0],
+    );
+  });
+
+  test('drops a choice that a full list shows arriving after the deadline', () => {
+    const delayedChoice = { ...createBus(31, 61), id: early.id };
+    const otherRides = fullList.slice(1);
+    expect(pickConnection([...otherRides, delayedChoice], early, DEADLINE, NOW)).toBe(otherRides[0]);
   });
 
   test('late arrivals never move the departure later while an option that leaves no later is open', () => {

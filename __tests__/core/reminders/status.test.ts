@@ -1,0 +1,69 @@
+import { createReminderStatus, getNextDueTime, isNoticeRelevant, isPushReserved } from '@dockward/core';
+
+import { createTestEstimate } from './fixtures';
+import { inMinutes } from '../../../dev/fixtures/rows';
+import { createTime } from '../../support/plans';
+
+/** A reminder with leave-by at minute 70 and departure at minute 120. `notices` are [kind, minute] pairs. */
+function createStatus(state, ...notices) {
+  const history = notices.map(([kind, minute]) => ({ kind, sequence: 1, at: inMinutes(minute) }));
+  return { ...createReminderStatus(createTestEstimate()), state, history };
+}
+
+test('a new reminder is armed and has no notices', () => {
+  expect(createReminderStatus(createTestEstimate())).toMatchObject({ state: 'armed', history: [] });
+});
+
+describe('getNextDueTime', () => {
+  test('is the leave-by minus the lead time while "Time to leave" is owed', () => {
+    expect(getNextDueTime(createStatus('armed'), 5)).toEqual(createTime(65));
+  });
+
+  test('is the departure after "Time to leave"', () => {
+    expect(getNextDueTime(createStatus('notified', ['timeToLeave', 65]), 5)).toEqual(createTime(120));
+  });
+});
+
+test.each([
+  [66, true],
+  [65, false],
+])('for a push due at minute 65 and a service day ending at minute %i, isPushReserved is %s', (endMinute, expected) => {
+  expect(isPushReserved(createStatus('armed'), 5, createTime(endMinute))).toBe(expected);
+});
+
+describe('an undelivered notice', () => {
+  test.each([
+    ['timeToLeave', 'notified', true],
+    ['timeToLeave', 'expired', false],
+    ['windowChanged', 'changed', true],
+    ['cancelled', 'cancelled', true],
+    ['cancelledAgain', 'cancelled', true],
+  ])('of kind %s in state %s: relevant is %s', (kind, state, expected) => {
+    expect(isNoticeRelevant(createStatus(state, [kind, 65]), kind, createTime(65), createTime(66))).toBe(expected);
+  });
+
+  test.each([
+    [120, true],
+    [121, false],
+  ])('for a departure at minute 120, at minute %i: relevant is %s', (minute, expected) => {
+    const status = createStatus('notified', ['timeToLeave', 65]);
+
+    expect(isNoticeRelevant(status, 'timeToLeave', createTime(65), createTime(minute))).toBe(expected);
+  });
+
+  test.each([
+    ['timeToLeave', 'windowChanged', 'changed', true],
+    ['leaveEarly', 'windowChanged', 'changed', true],
+    ['leaveEarly', 'timeToLeave', 'notified', false],
+    ['windowChanged', 'windowChanged', 'changed', false],
+    ['windowChanged', 'timeToLeave', 'notified', false],
+    ['windowChanged', 'restored', 'armed', false],
+    ['restored', 'restored', 'armed', false],
+    ['cancelled', 'restored', 'cancelled', false],
+    ['cancelledAgain', 'restored', 'cancelled', false],
+  ])('of kind %s, followed by %s, in state %s: relevant is %s', (kind, laterKind, state, expected) => {
+    const status = createStatus(state, [kind, 50], [laterKind, 65]);
+
+    expect(isNoticeRelevant(status, kind, createTime(50), createTime(70))).toBe(expected);
+  });
+});
