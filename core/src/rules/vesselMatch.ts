@@ -54,12 +54,12 @@ export function matchVessel(
   if (!vessel.inService || !reported || hasLeftWithOtherVessel(reported)) return undefined;
   if (reported.vesselId === null && reported.vesselPosition === null) return { earlier: [], current, later: [] };
 
-  const reportedByOthers = fleet
-    .filter((other) => other.id !== vessel.id && isVesselLive(other, now))
-    .flatMap((other) => findReportedSailings(other, sailings));
+  const reportedByFleet = fleet
+    .filter((report) => isVesselLive(report, now))
+    .flatMap((report) => findReportedSailings(report, sailings));
   const rotation = sailings.filter(
     (sailing) =>
-      isSameRotation(sailing, reported) && !hasLeftWithOtherVessel(sailing) && !reportedByOthers.includes(sailing),
+      isSameRotation(sailing, reported) && !hasLeftWithOtherVessel(sailing) && !reportedByFleet.includes(sailing),
   );
   const earlier = rotation.filter(({ scheduledDepart }) => scheduledDepart < reported.scheduledDepart);
   const later = rotation.filter(({ scheduledDepart }) => scheduledDepart > reported.scheduledDepart);
