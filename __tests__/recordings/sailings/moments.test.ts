@@ -8,9 +8,13 @@ import { BAINBRIDGE, FAUNTLEROY } from '../../support/tracking';
 const describeSailing = ({ departTerminalId, scheduledDepart }) =>
   `${departTerminalId}@${scheduledDepart.slice(11, 16)}`;
 
-async function replayMoment(name) {
+function startReplayServer(name) {
   const { feed, recordedAt } = loadRecording(recording('operator', name));
-  const server = await startServer({ at: recordedAt, ferries: feed });
+  return startServer({ at: recordedAt, ferries: feed });
+}
+
+async function replayMoment(name) {
+  const server = await startReplayServer(name);
   const responses = await Promise.all(RouteId.options.map((routeId) => server.get(`/sailings?route=${routeId}`)));
   return {
     sailings: responses.flatMap((response) => SailingsReply.parse(response.json()).sailings),
@@ -41,10 +45,16 @@ describe('2025-11-04T1602', () => {
   });
 });
 
+test('2025-07-18 has no positions, so /vessels fails alone', async () => {
+  const server = await startReplayServer('2025-07-18');
+
+  expect((await server.get('/vessels')).statusCode).toBe(503);
+  expect((await server.get('/sailings?route=sea-bi')).statusCode).toBe(200);
+});
+
 // Expected minutes are LeftDock (or, while docked, the recording time) minus ScheduledDeparture in the raw rows.
 test.each([
   ['2022-06-01', {}, { Tacoma: 14 }],
-  ['2025-07-18', {}, {}],
   ['2025-11-03T1133', { '21@11:20': 13 }, { Sealth: 7, Chetzemoka: 13 }],
   ['2025-11-03T1758', {}, { Chimacum: 16, Cathlamet: 12 }],
   ['2025-11-04T1528', {}, { 'Walla Walla': 24, Chimacum: 6, Cathlamet: 20 }],
