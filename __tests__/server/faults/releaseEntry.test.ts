@@ -15,11 +15,15 @@ let child;
 beforeAll(async () => {
   environment = await createEnvironment({ now: () => new Date() });
 });
-afterEach(() => child.kill('SIGKILL'));
+afterEach(() => {
+  // npm cannot forward SIGKILL, so it goes to the whole process group.
+  if (child.exitCode === null && child.signalCode === null) process.kill(-child.pid, 'SIGKILL');
+});
 afterAll(() => environment.close());
 
 function spawnServer(settings = {}) {
   const env = {
+    PATH: process.env.PATH,
     DATABASE_URL: environment.database.url,
     DATA_DIR: environment.dataDir,
     WSDOT_BASE_URL: environment.operator.settings.baseUrl,
@@ -27,7 +31,7 @@ function spawnServer(settings = {}) {
     PORT: '0',
     ...settings,
   };
-  child = spawn(process.execPath, ['--import', 'tsx', require.resolve('../../../server/main.ts')], { env });
+  child = spawn('npm', ['run', '--silent', '--no-update-notifier', 'server'], { env, detached: true });
   const server = { output: '', exitCode: once(child, 'close').then(([exitCode]) => exitCode) };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (server.output += chunk));
   return server;
@@ -73,7 +77,7 @@ test.each([
   expect(server.output.trim().split('\n')).toEqual([expect.stringMatching(expectedLine)]);
 });
 
-test('SIGTERM lets a request in flight finish, then exits with code 0', async () => {
+test('SIGTERM to npm lets a request in flight finish, then exits with code 0', async () => {
   const server = await startServer();
   // The server answers "100 Continue" once it has accepted the request, whose body is then held back.
   const pending = request(`${server.origin}/reminders`, {
@@ -85,7 +89,7 @@ test('SIGTERM lets a request in flight finish, then exits with code 0', async ()
 
   child.kill('SIGTERM');
   await waitUntil(() =>
-    fetch(`${server.origin}/vessels`).then(
+    fetch(`${server.origin}/health`).then(
       ({ status }) => status === 503,
       () => true,
     ),
