@@ -4,10 +4,14 @@ import {
   makeSailingId,
   oppositeOf,
   parseSailingId,
+  ReminderPatch,
   routeById,
+  SailingsQuery,
   terminalById,
 } from '@dockward/core';
 import fc from 'fast-check';
+
+import { aBus } from '../../dev/fixtures/rows';
 
 test('there are 14 distinct directions', () => {
   expect(new Set(DIRECTIONS.map(({ id }) => id)).size).toBe(14);
@@ -53,7 +57,32 @@ describe('query parameters', () => {
     expect(DriveTimeQuery.safeParse({ ...query, lat }).success).toBe(false);
   });
 
+  test('a route id is parsed from padded upper-case text', () => {
+    expect(SailingsQuery.parse({ route: ' SEA-BI ' })).toEqual({ route: 'sea-bi' });
+  });
+
+  test('a date is parsed from padded text', () => {
+    expect(SailingsQuery.parse({ route: 'sea-bi', date: ' 2027-01-12' }).date).toBe('2027-01-12');
+  });
+
+  test('a blank date is the same as none', () => {
+    expect(SailingsQuery.parse({ route: 'sea-bi', date: '' }).date).toBeUndefined();
+  });
+
+  test('a blank time is the same as none', () => {
+    expect(DriveTimeQuery.parse({ ...query, at: ' ' }).at).toBeUndefined();
+  });
+
+  test.each(['Z', '-08:00', '+01:00'])('a time with the offset %s may omit its seconds', (offset) => {
+    expect(DriveTimeQuery.parse({ ...query, at: `2027-01-12T16:00${offset}` }).at).toBe(`2027-01-12T16:00:00${offset}`);
+  });
+
   test('a space in place of an unescaped "+" in a time is restored', () => {
     expect(DriveTimeQuery.parse({ ...query, at: '2027-01-12T21:00:00 01:00' }).at).toBe('2027-01-12T21:00:00+01:00');
   });
+});
+
+test("a reminder's transit option may omit its legs", () => {
+  const { legs, ...transitOption } = aBus(15, 42);
+  expect(ReminderPatch.parse({ transitOption }).transitOption).toEqual({ ...transitOption, legs: [] });
 });

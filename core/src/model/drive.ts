@@ -3,14 +3,14 @@ import { z } from 'zod';
 import { Latitude, Longitude } from '../geo';
 import { IsoTime } from '../time';
 import { TerminalId } from './network';
-import { numberParam, TimeParam } from './query';
+import { createOptionalParam, numberParam, TimeParam } from './query';
 
 export const DriveTimeQuery = z.object({
   lat: numberParam(Latitude),
   lon: numberParam(Longitude),
   terminal: numberParam(TerminalId),
   /** When the rider sets off. Defaults to now. */
-  at: TimeParam.optional(),
+  at: createOptionalParam(TimeParam),
 });
 export type DriveTimeQuery = z.infer<typeof DriveTimeQuery>;
 

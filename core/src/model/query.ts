@@ -7,8 +7,24 @@ export function numberParam<Schema extends z.ZodType<number>>(schema: Schema) {
   return z.preprocess((text) => (typeof text === 'string' && text.trim() ? Number(text) : text), schema);
 }
 
-/** A time in a query string, where an unescaped "+" arrives as a space. */
-export const TimeParam = z.preprocess(
-  (text) => (typeof text === 'string' ? text.trim().replace(/ (?=\d\d:\d\d$)/, '+') : text),
-  IsoTime,
-);
+/** A lower-case identifier in a query string. Case and padding are ignored. */
+export function createIdParam<Schema extends z.ZodType<string>>(schema: Schema) {
+  return z.preprocess((text) => (typeof text === 'string' ? text.trim().toLowerCase() : text), schema);
+}
+
+/** An optional value in a query string. Padding is ignored, and a blank value is the same as none. */
+export function createOptionalParam<Schema extends z.ZodType>(schema: Schema) {
+  return z
+    .preprocess((text) => (typeof text === 'string' ? text.trim() || undefined : text), schema.optional())
+    .optional();
+}
+
+/** Restores an unescaped "+", which arrives as a space, and adds omitted seconds. */
+function normalizeTime(text: string): string {
+  return text
+    .trim()
+    .replace(/ (?=\d\d:\d\d$)/, '+')
+    .replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00');
+}
+
+export const TimeParam = z.preprocess((text) => (typeof text === 'string' ? normalizeTime(text) : text), IsoTime);

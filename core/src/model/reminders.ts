@@ -88,7 +88,10 @@ export type RemindersReply = z.infer<typeof RemindersReply>;
 /** Excludes control characters and lone surrogates, which PostgreSQL cannot store as text. */
 const PrintableText = z.string().regex(/^[^\p{Cc}\p{Cs}]*$/u, 'expected printable text');
 
-const ChosenOption = TransitOption.extend({ line: PrintableText.max(200) }).refine(
+const ChosenOption = TransitOption.extend({
+  line: PrintableText.max(200),
+  legs: TransitOption.shape.legs.default([]),
+}).refine(
   ({ departAt, arriveAt }) => epochMs(departAt) <= epochMs(arriveAt),
   'expected departAt to be no later than arriveAt',
 );

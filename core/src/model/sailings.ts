@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { epochMs, type Instant, IsoTime, ServiceDate, Zone } from '../time';
 import { SourceStatus } from './health';
 import { type Direction, directionBetween, directionById, RouteId, TerminalId } from './network';
+import { createIdParam, createOptionalParam } from './query';
 
 export const SpaceSample = z.object({ sailingId: z.string(), at: IsoTime, spacesLeft: z.int() });
 export type SpaceSample = z.infer<typeof SpaceSample>;
@@ -77,7 +78,7 @@ export const Bulletin = z.object({
 });
 export type Bulletin = z.infer<typeof Bulletin>;
 
-export const SailingsQuery = z.object({ route: RouteId, date: ServiceDate.optional() });
+export const SailingsQuery = z.object({ route: createIdParam(RouteId), date: createOptionalParam(ServiceDate) });
 export type SailingsQuery = z.infer<typeof SailingsQuery>;
 
 export const SailingsReply = z.object({
