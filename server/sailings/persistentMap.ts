@@ -18,7 +18,7 @@ export type SailingTables = Record<TableName, { key: string; value: unknown }>;
 /** An in-memory map with write-behind storage. Values are immutable: replace one to change it. */
 export interface PersistentMap<Value> extends Map<string, Value> {
   /** Writes every change since the last successful flush, so a failed flush is made up by the next. */
-  flush(): Promise<void>;
+  flushChanges(): Promise<void>;
 }
 
 /** Loads `table`. A row that fails `schema` is skipped, and the first flush deletes it. */
@@ -37,7 +37,7 @@ export async function loadPersistentMap<Value>(
     if (parsed.success) entries.set(key, parsed.data);
   }
 
-  async function flush(): Promise<void> {
+  async function flushChanges(): Promise<void> {
     const snapshot = new Map(entries);
     const deletedKeys = [...stored.keys()].filter((key) => !snapshot.has(key));
     const changedRows = [...snapshot]
@@ -58,5 +58,5 @@ export async function loadPersistentMap<Value>(
     stored = snapshot;
   }
 
-  return Object.assign(entries, { flush });
+  return Object.assign(entries, { flushChanges });
 }

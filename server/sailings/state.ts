@@ -134,7 +134,7 @@ export async function loadState(db: Database): Promise<BoardState> {
 }
 
 export async function saveState({ timetables, departures, spaces, bulletins, polledAt }: BoardState): Promise<void> {
-  for (const map of [timetables, departures, spaces, bulletins, polledAt]) await map.flush();
+  for (const map of [timetables, departures, spaces, bulletins, polledAt]) await map.flushChanges();
 }
 
 function isObsolete({ withdrawnAt, effects }: BulletinRecord, oldestDate: string): boolean {

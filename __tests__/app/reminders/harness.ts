@@ -8,7 +8,7 @@ import { stoppedClock } from '../../../dev/stoppedClock';
 import { createPhoneServices } from '../../../src/shell/phoneServices';
 import { resetStores } from '../../../src/store/persisted';
 import { useReminderSyncStore } from '../../../src/store/reminders';
-import { flushUpdates, renderApp } from '../../support/app';
+import { flushUpdates, press, renderApp } from '../../support/app';
 
 export const SECRET = 'ab'.repeat(32);
 export const SAILING = counted(aSailing({ scheduledDepart: inMinutes(120) }), 40);
@@ -116,4 +116,14 @@ export function getScheduledMinutes() {
 
 export function getPresentedTitles() {
   return mockSystem.presented.map(({ content }) => content.title);
+}
+
+export function createPushChannel() {
+  return { requestPermission: async () => 'granted', getToken: async () => 'test-token', send: jest.fn() };
+}
+
+export async function armSailing() {
+  await openSailing();
+  await press('Arm reminder');
+  await press('Arm it');
 }

@@ -112,10 +112,17 @@ describe('pickConnection', () => {
   });
 
   test('late arrivals never move the departure later while an option that leaves no later is open', () => {
-    const minutes = (max) => fc.integer({ min: 0, max });
-    const trips = fc.uniqueArray(fc.record({ start: minutes(40), duration: minutes(30), delay: minutes(15) }), {
-      selector: (trip) => trip.start,
-    });
+    const createMinutesArbitrary = (max) => fc.integer({ min: 0, max });
+    const trips = fc.uniqueArray(
+      fc.record({
+        start: createMinutesArbitrary(40),
+        duration: createMinutesArbitrary(30),
+        delay: createMinutesArbitrary(15),
+      }),
+      {
+        selector: (trip) => trip.start,
+      },
+    );
     fc.assert(
       fc.property(trips, fc.nat(12), (generated, chosenIndex) => {
         const scheduled = generated.map(({ start, duration }) => createBus(start, start + duration));

@@ -49,11 +49,12 @@ describe('GET /sailings', () => {
   test('answers 304 until the next poll', async () => {
     const server = await startScriptedServer({ sailings: [{ at: inMinutes(60) }] });
     const { etag } = (await server.get('/sailings?route=sea-bi')).headers;
-    const revalidate = async () => (await server.get('/sailings?route=sea-bi', { 'if-none-match': etag })).statusCode;
+    const getRevalidationStatus = async () =>
+      (await server.get('/sailings?route=sea-bi', { 'if-none-match': etag })).statusCode;
 
-    expect(await revalidate()).toBe(304);
+    expect(await getRevalidationStatus()).toBe(304);
     await server.step(1);
-    expect(await revalidate()).toBe(200);
+    expect(await getRevalidationStatus()).toBe(200);
   });
 
   test('stays under 7 kB compressed on every route after an hour of counts', async () => {

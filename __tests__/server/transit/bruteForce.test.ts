@@ -103,11 +103,13 @@ describe('on random queries', () => {
 
   test('no option is dominated in departure, arrival and ride count', () => {
     const countRides = ({ legs }) => legs.filter(({ mode }) => mode !== 'walk').length;
-    const dominates = (a, b) =>
+    const isDominantOver = (a, b) =>
       a !== b &&
       epochMs(a.departAt) >= epochMs(b.departAt) &&
       epochMs(a.arriveAt) <= epochMs(b.arriveAt) &&
       countRides(a) <= countRides(b);
-    expect(plans.flatMap(({ options }) => options.filter((b) => options.some((a) => dominates(a, b))))).toEqual([]);
+    expect(plans.flatMap(({ options }) => options.filter((b) => options.some((a) => isDominantOver(a, b))))).toEqual(
+      [],
+    );
   });
 });

@@ -24,7 +24,7 @@ function formatStreetRows([street, town, postcode, first, last]: SampleStreet, n
 }
 
 /** Writes `streets` as an OpenAddresses CSV file, passes its path to `callback`, and then removes it. */
-export async function withAddressFile<Result>(
+export async function runWithAddressFile<Result>(
   streets: SampleStreet[],
   numberStep: number,
   callback: (path: string) => Promise<Result>,

@@ -1,4 +1,4 @@
-import { withAddressFile } from './addressFile';
+import { runWithAddressFile } from './addressFile';
 import { SAMPLE_STREETS } from './sampleStreets';
 import type { Database } from '../../../server/db/database';
 import { importPlaces } from '../../../server/places/importer';
@@ -7,5 +7,5 @@ const SAMPLE_NUMBER_STEP = 20;
 
 /** Imports the sample addresses, through the real importer. */
 export async function seedPlaces(db: Database, now: Date): Promise<void> {
-  await withAddressFile(SAMPLE_STREETS, SAMPLE_NUMBER_STEP, (path) => importPlaces(db, [path], now));
+  await runWithAddressFile(SAMPLE_STREETS, SAMPLE_NUMBER_STEP, (path) => importPlaces(db, [path], now));
 }

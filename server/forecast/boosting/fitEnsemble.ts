@@ -1,5 +1,5 @@
 import { createRandom } from '../../random';
-import { clamp } from '../aggregate';
+import { clampNumber } from '../aggregate';
 import { type BinnedMatrix, createBinnedMatrix } from './bins';
 import type { Ensemble, Tree } from './ensemble';
 import { fitTree } from './fitTree';
@@ -57,7 +57,7 @@ export function fitEnsemble(rows: readonly number[][], targets: readonly number[
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       if (random() > ROW_SAMPLE_RATE) continue;
       const residual = residuals[rowIndex] ?? 0;
-      gradients[rowIndex] = quantile - 0.5 + clamp(residual / SMOOTHING_WIDTH, -1, 1) / 2;
+      gradients[rowIndex] = quantile - 0.5 + clampNumber(residual / SMOOTHING_WIDTH, -1, 1) / 2;
       // The true second derivative is 0 almost everywhere; this is the weight of iteratively reweighted least squares.
       hessians[rowIndex] = 0.5 / (Math.abs(residual) + SMOOTHING_WIDTH);
       sampledRowIndexes[sampleSize++] = rowIndex;

@@ -1,6 +1,6 @@
 import { directionBetween, DIRECTIONS, type RouteId } from '@dockward/core';
 
-import { aggregateBy, clamp, computeQuantile, type Lookup } from '../aggregate';
+import { aggregateBy, clampNumber, computeQuantile, type Lookup } from '../aggregate';
 import { type Departure, getDockId, type Leg, type LegPair, listLegPairs, type ServiceDay } from './legs';
 
 /** Percentiles of the minutes from arrival to departure. */
@@ -46,7 +46,7 @@ export function getCrossingMin(pair: LegPair, durations: Durations): number {
   const direction =
     directionBetween(previous.terminalId, leg.terminalId) ?? DIRECTIONS.find(({ routeId }) => routeId === leg.routeId);
   const allowedMin = leg.scheduledAt - previous.scheduledAt - getTurnaround(leg, UNMEASURED_DURATIONS).p10;
-  return clamp(allowedMin, 0, direction?.crossingMin ?? 0);
+  return clampNumber(allowedMin, 0, direction?.crossingMin ?? 0);
 }
 
 /** The arrival time of `pair.previous` for a departure at `departedAt`. An implausible ETA is clamped. */
@@ -58,7 +58,7 @@ export function estimateArrival(pair: LegPair, departedAt: number, durations: Du
     durations.turnaroundByDock[getDockId(pair.leg)] !== undefined;
   const { eta } = pair.previous;
   if (eta === null || isMeasuredWithoutEtas) return departedAt + crossingMin;
-  return departedAt + clamp(eta - departedAt, crossingMin / 2, crossingMin + MAX_CROSSING_OVERRUN_MIN);
+  return departedAt + clampNumber(eta - departedAt, crossingMin / 2, crossingMin + MAX_CROSSING_OVERRUN_MIN);
 }
 
 function measureCrossing(pairs: LegPair<Departure>[]): number | undefined {

@@ -1,4 +1,4 @@
-import { clamp } from '../aggregate';
+import { clampNumber } from '../aggregate';
 import { type Durations, estimateArrival, getCrossingMin, getTurnaround } from './durations';
 import { type Departure, getDelay, type LegPair } from './legs';
 
@@ -32,7 +32,7 @@ export function measureOverrun(pair: LegPair<Departure>, durations: Durations): 
   return {
     leg: pair.leg,
     arrivedLate: readyOffset > 0,
-    crossingMin: clamp(crossingMin, MIN_OVERRUN_MIN, MAX_OVERRUN_MIN),
-    turnaroundMin: clamp(turnaroundMin, MIN_OVERRUN_MIN, MAX_OVERRUN_MIN),
+    crossingMin: clampNumber(crossingMin, MIN_OVERRUN_MIN, MAX_OVERRUN_MIN),
+    turnaroundMin: clampNumber(turnaroundMin, MIN_OVERRUN_MIN, MAX_OVERRUN_MIN),
   };
 }

@@ -1,6 +1,6 @@
 import { weekdayOf } from '@dockward/core';
 
-import { aggregateBy, clamp, type Lookup } from '../aggregate';
+import { aggregateBy, clampNumber, type Lookup } from '../aggregate';
 import { type Durations, measureDurations } from './durations';
 import { getDelay, getDockId, getMinuteOfDay, type Leg, listLegPairs, type ServiceDay } from './legs';
 import { measureOverrun, type Overrun } from './overruns';
@@ -74,7 +74,7 @@ function computeAverages(group: Observation[], weightName: 'weight' | 'recentWei
   let lateWeight = 0;
   for (const { overrun, [weightName]: weight } of group) {
     totalWeight += weight;
-    sums.delay += weight * Math.sqrt(clamp(getDelay(overrun.leg), 0, MAX_AVERAGED_DELAY_MIN));
+    sums.delay += weight * Math.sqrt(clampNumber(getDelay(overrun.leg), 0, MAX_AVERAGED_DELAY_MIN));
     sums.crossingOverrun += weight * overrun.crossingMin;
     sums.turnaroundOverrun += weight * overrun.turnaroundMin;
     sums.absoluteTurnaroundOverrun += weight * Math.abs(overrun.turnaroundMin);
