@@ -58,7 +58,7 @@ async function checkScreen(page, label) {
   expect.soft(summaries, label).toEqual([]);
 
   // Yoga has no min-content width, so on a phone a text box can be narrower than its longest word.
-  await page.addStyleTag({ content: '[dir=auto] { min-width: 0 }' });
+  await page.addStyleTag({ content: '[dir=auto]:not([aria-hidden]) { min-width: 0 }' });
   await page.evaluate(scaleText, 2);
   await checkViewports(page, `${label} 2x`);
   await page.evaluate(scaleText, 0.5);

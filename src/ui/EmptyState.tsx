@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, body, tone = 'accent', children }: Pro
       <View style={[styles.iconCircle, { backgroundColor: colors[`${tone}Soft`] }]}>
         <Icon name={icon} size={30} color={tone} />
       </View>
-      <Text variant="title" centered>
+      <Text variant="title" role="heading" centered>
         {title}
       </Text>
       <Text color="muted" centered>

@@ -4,7 +4,7 @@ import { metresBetween } from '@dockward/core';
 import { parse } from 'csv-parse/sync';
 
 import { NOW } from '../../../dev/fixtures/rows';
-import { seededRandom } from '../../../dev/random';
+import { createSeededRandom } from '../../../dev/random';
 import { throwawayDatabase } from '../../../dev/server/databases';
 import { TYPING_STYLES } from '../../../dev/server/places/typingStyles';
 import { importPlaces } from '../../../server/places/importer';
@@ -50,7 +50,7 @@ describe('real addresses', () => {
   const { 'half typed': formatHalfTyped, ...completeStyles } = TYPING_STYLES;
 
   it.each(Object.entries(completeStyles))('are the first match when typed %s', async (styleName, formatQuery) => {
-    const random = seededRandom(styleName);
+    const random = createSeededRandom(styleName);
     const hitRate = await measureHitRate(
       styleName,
       sampleRows(addressPoints),
@@ -113,7 +113,7 @@ it('lists GNIS towns typed with the state', async () => {
 });
 
 it('finds nothing for random letters', async () => {
-  const random = seededRandom('nonsense');
+  const random = createSeededRandom('nonsense');
   const generateWord = () =>
     Array.from({ length: 4 + random() * 6 }, () => String.fromCharCode(97 + random() * 26)).join('');
   const queries = Array.from({ length: SAMPLE_SIZE / 2 }).flatMap(() => [

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { seededRandom } from '../../../dev/random';
+import { createSeededRandom } from '../../../dev/random';
 import { pacificTime } from '../../../server/pacific';
 import { importFeeds } from '../../../server/transit/importFeeds';
 import { decodeTripUpdates } from '../../../server/transit/realtime/tripUpdates';
@@ -58,7 +58,7 @@ test.each([
     const timetable = await readPublishedTimetable(dataDir);
     const compareFronts = createFrontComparer(timetable);
     const stops = listFeeds(timetable.sources).flatMap((feed) => (coversDate(feed, date) ? feed.stops : []));
-    const random = seededRandom(date);
+    const random = createSeededRandom(date);
     const pickItem = (items) => items[Math.floor(random() * items.length)];
 
     let answeredCount = 0;

@@ -1,6 +1,6 @@
 import { epochMs, minutesBetween } from '@dockward/core';
 
-import { seededRandom } from '../../../dev/random';
+import { createSeededRandom } from '../../../dev/random';
 import { importTables } from '../../../dev/server/transit';
 import { generateFeed, pickLandPoint } from '../../../dev/server/transit/generatedFeed';
 import { pacificTime } from '../../../server/pacific';
@@ -34,7 +34,7 @@ beforeAll(async () => {
 });
 
 function createQueries(date) {
-  const random = seededRandom(date);
+  const random = createSeededRandom(date);
   return Array.from({ length: QUERY_COUNT }, () => [
     pickLandPoint(random, AREA),
     SEATTLE,
@@ -56,7 +56,7 @@ test.each(['2027-01-12', '2027-01-16', '2027-03-14', '2027-11-07'])(
 );
 
 test('the scan agrees with exhaustive search under early, late, skipped and cancelled trips', () => {
-  const random = seededRandom('updates');
+  const random = createSeededRandom('updates');
   const createUpdate = (trip) => ({
     trip: { tripId: trip.id, startDate: '20270112', scheduleRelationship: random() < 0.1 ? 3 : 0 },
     stopTimeUpdate: [0, 3, 6].map((stopSequence) => ({

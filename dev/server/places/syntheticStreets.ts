@@ -1,6 +1,6 @@
 import type { SampleStreet } from './addressFile';
 import { BUILT_IN_ENTRIES } from '../../../server/places/gazetteer';
-import { seededRandom } from '../../random';
+import { createSeededRandom } from '../../random';
 
 export const SYNTHETIC_NUMBER_STEP = 6;
 
@@ -23,7 +23,7 @@ const ORDINAL_RULES = new Intl.PluralRules('en-US', { type: 'ordinal' });
 
 /** Distinct streets that hold `addressCount` addresses at `SYNTHETIC_NUMBER_STEP`, the same on every run. */
 export function generateStreets(addressCount: number): SampleStreet[] {
-  const random = seededRandom('streets');
+  const random = createSeededRandom('streets');
   const pickInteger = (limit: number) => Math.floor(random() * limit);
   const pickItem = <Item>(items: Item[]) => items[pickInteger(items.length)] as Item;
   const towns = BUILT_IN_ENTRIES.filter(({ kind, lat }) => kind === 'town' && lat < 48.1).slice(0, TOWN_COUNT);

@@ -2,7 +2,7 @@ import type { Point } from '@dockward/core';
 
 import { createCalendarRow, formatGtfsTime, type GtfsRow, type GtfsTables } from './gtfsFiles';
 import { isWater } from '../../../server/transit/walking/water';
-import { seededRandom } from '../../random';
+import { createSeededRandom } from '../../random';
 
 /** From Fauntleroy to Edmonds, on the east side of the Sound. */
 export const SEATTLE_AREA = { south: 47.48, north: 47.84, west: -122.41, east: -122.1 };
@@ -49,7 +49,7 @@ function listGridPoints(from: Point, to: Point): Point[] {
  */
 export function generateFeed(options: GeneratorOptions): GtfsTables {
   const { seed, connectionCount, tripsPerRoute = 70, area, serviceHours = [5, 24], services = ['1111111'] } = options;
-  const random = seededRandom(seed);
+  const random = createSeededRandom(seed);
   const stops = new Map<string, GtfsRow>();
   const routes: GtfsRow[] = [];
   const trips: GtfsRow[] = [];

@@ -81,6 +81,6 @@ export const places: typeof english = {
   },
   delete: {
     question: '¿Eliminar este lugar?',
-    body: 'Los recordatorios que salen de aquí seguirán funcionando.',
+    body: 'Los avisos que salen de aquí seguirán funcionando.',
   },
 };

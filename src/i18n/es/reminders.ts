@@ -55,7 +55,7 @@ export const reminders: typeof english = {
   },
   exactAlarms: {
     title: 'Permite alertas puntuales',
-    body: 'Android puede retrasar una alerta si Dockward no tiene activado “Alarmas y recordatorios”.',
+    body: 'Android puede retrasar una alerta si Dockward no tiene activado “Alarmas y avisos”.',
     action: 'Abrir ajustes de alarmas',
   },
   scheduleError: {
