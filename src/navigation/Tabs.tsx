@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredTabBar } from './DeferredTabBar';
 import { RoutesTab } from './RoutesTab';
 import { SettingsTab } from './SettingsTab';
 import { TabIcon } from './TabIcon';
@@ -35,6 +36,7 @@ export function Tabs() {
     <>
       <Tab.Navigator
         backBehavior="history"
+        tabBar={(props) => <DeferredTabBar {...props} />}
         screenOptions={({ route }) => ({
           headerShown: false,
           title: t(`common.tabs.${route.name}`),
