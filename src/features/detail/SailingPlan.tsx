@@ -51,7 +51,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
   const result = usePlan(sailing, schedule, now);
   useSavePrediction(result);
   // False on the first render, so the odds paint before the content below the fold is rendered.
-  const showsSecondary = useDeferredValue(true, false);
+  const showsBelowFold = useDeferredValue(true, false);
 
   const { plan, mode, travel } = result;
   const direction = directionOf(sailing);
@@ -59,13 +59,18 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
   const isBoardable = plan.state !== 'departed' && plan.state !== 'cancelled';
   const needsAlternative = plan.state === 'planned' ? plan.band !== 'likely' : UNREACHABLE_STATES.includes(plan.state);
 
-  const primaryContent = (
+  const summary = (
     <>
       <SailingHeading sailing={sailing} date={date} now={now} />
       <PlanCard result={result} now={now} />
       {plan.state === 'planned' && <LeaveEarlyBanner sailing={sailing} plan={plan} now={now} />}
       {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
       <ArmReminder sailing={sailing} plan={plan} />
+    </>
+  );
+
+  const tripOptions = (
+    <>
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
       {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
       {!isPane && <ApproximateLocationBanner />}
@@ -84,7 +89,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
     </>
   );
 
-  const secondaryContent = (
+  const details = (
     <>
       {isBoardable && <SailingFacts sailing={sailing} date={date} mode={mode} now={now} />}
       {!isPane && <Bulletins bulletins={schedule.data?.bulletins} now={now} />}
@@ -104,7 +109,16 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
 
   return (
     <ScrollContent onRefresh={() => Promise.all([schedule.refetch(), travel.refetch()])}>
-      <TwoColumns first={primaryContent} second={showsSecondary && secondaryContent} stacked={isPane} />
+      <TwoColumns
+        first={
+          <>
+            {summary}
+            {showsBelowFold && tripOptions}
+          </>
+        }
+        second={showsBelowFold && details}
+        stacked={isPane}
+      />
     </ScrollContent>
   );
 }
