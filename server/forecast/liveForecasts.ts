@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type Forecast, MAX_DELAY_MIN, PLANNING_DAYS, RouteId, type Sailing, sailingStatus } from '@dockward/core';
+import { type Forecast, MAX_DELAY_MIN, PLANNING_DAYS, RouteId, type Sailing, getSailingStatus } from '@dockward/core';
 import { LRUCache } from 'lru-cache';
 
 import { serviceDate, serviceDayStart } from '../pacific';
@@ -76,7 +76,7 @@ export function createSailingForecaster(): ForecastSailings {
     });
     return rows.map(({ sailing, legKey }) => {
       const forecast = forecastByLegKey.get(legKey);
-      return forecast && sailingStatus(sailing, state.now) === 'upcoming'
+      return forecast && getSailingStatus(sailing, state.now) === 'upcoming'
         ? applyDetectedDelay(forecast, sailing)
         : null;
     });

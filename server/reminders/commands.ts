@@ -22,7 +22,7 @@ import {
   type ReminderPatch,
   type ReminderRequest,
   type Sailing,
-  sailingStatus,
+  getSailingStatus,
   type TravelMode,
   type TripEstimate,
 } from '@dockward/core';
@@ -69,7 +69,7 @@ function getArmableSailing(board: SailingBoard, sailingId: string, mode: TravelM
       throw new Refusal('unavailable', 'The timetable for that day has not loaded. Try again shortly.');
     throw createRefusal('unknown_sailing');
   }
-  const status = sailingStatus(sailing, now);
+  const status = getSailingStatus(sailing, now);
   if (status === 'cancelled') throw createRefusal('sailing_cancelled');
   if (status === 'departed' || now > effectiveDeparture(sailing)) throw createRefusal('sailing_departed');
   if (mode === 'drive' && !sailing.takesCars) throw createRefusal('no_cars');

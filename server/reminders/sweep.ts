@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { getNextDueTime, sailingStatus, type Travel, type TravelMode } from '@dockward/core';
+import { getNextDueTime, getSailingStatus, type Travel, type TravelMode } from '@dockward/core';
 import { sql } from 'kysely';
 
 import { evaluateReminders, listOpenTargets } from './evaluate';
@@ -23,7 +23,7 @@ function createTravelLookup(context: ReminderContext): (reminder: ReminderRecord
     const now = context.clock.now();
     const sailing = context.board.getSailing(sailingId);
     if (!sailing || !origin) return null;
-    if (['cancelled', 'departed'].includes(sailingStatus(sailing, now))) return null;
+    if (['cancelled', 'departed'].includes(getSailingStatus(sailing, now))) return null;
     if (timeoutCounts[mode] >= MAX_CONSECUTIVE_TIMEOUTS) return FAILED_LOOKUP;
 
     // A lookup can be synchronous and CPU-bound. Yielding lets due notices and requests run between lookups.

@@ -2,9 +2,8 @@ import {
   type Delay,
   findBulletinDelay,
   findPostedWaitMin,
+  isSailingOverdue,
   isStale,
-  MAX_DELAY_MIN,
-  minutesBetween,
   type RouteId,
   type Sailing,
   terminalById,
@@ -40,12 +39,12 @@ export function buildSailingRows(state: BoardState, routeId: RouteId, date: stri
   return listTrackedSailings(state, routeId, date).map((sailing) => {
     const { id, departTerminalId, cancelled } = sailing;
     const { vessel, leftDock } = sailing.state;
-    const isOverdue = minutesBetween(sailing.scheduledDepart, now) > MAX_DELAY_MIN;
+    const announcedDelay = findBulletinDelay(sailing, activeSailings, effects);
+    const isOverdue = isSailingOverdue(sailing.scheduledDepart, announcedDelay?.minutes ?? 0, now);
     const departed = !cancelled && (sailing.state.departed || isOverdue);
     const isPending = !cancelled && !departed;
     const series = state.spaces.get(id);
     const trackedAt = state.trackedAt.get(id);
-    const announcedDelay = isPending ? findBulletinDelay(sailing, activeSailings, effects) : undefined;
     const postedWaitMin = isPending ? findPostedWaitMin(sailing, effects, now) : 0;
     return {
       id,
@@ -65,7 +64,7 @@ export function buildSailingRows(state: BoardState, routeId: RouteId, date: stri
       departed,
       leftDock: departed && leftDock ? pacificIso(leftDock) : null,
       tracked: isPending && trackedAt !== undefined && !isStale(trackedAt, now),
-      delay: cancelled ? null : buildDelay(sailing, announcedDelay),
+      delay: cancelled ? null : buildDelay(sailing, isPending ? announcedDelay : undefined),
       forecast: null,
       fillHistory: null,
     };

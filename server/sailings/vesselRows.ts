@@ -3,7 +3,7 @@ import {
   computeVesselDelayMin,
   directionBetween,
   type Sailing,
-  sailingStatus,
+  getSailingStatus,
   type Vessel,
 } from '@dockward/core';
 
@@ -35,6 +35,6 @@ export function buildVesselRow(report: VesselReport, routeSailings: Sailing[], n
     updatedAt: pacificIso(report.updatedAt),
     // The sailing's delay takes precedence, so that the map and the sailing's badge agree.
     lateMin: current ? (current.delay?.minutes ?? 0) : computeVesselDelayMin(report, now),
-    nextSailingId: ownSailings.find((sailing) => sailingStatus(sailing, now) === 'upcoming')?.id ?? null,
+    nextSailingId: ownSailings.find((sailing) => getSailingStatus(sailing, now) === 'upcoming')?.id ?? null,
   };
 }

@@ -1,4 +1,4 @@
-import { isNearTerminal, isNoRouteCode, landfall, planTrip, sailingStatus, terminalById } from '@dockward/core';
+import { isNearTerminal, isNoRouteCode, landfall, planTrip, getSailingStatus, terminalById } from '@dockward/core';
 import fc from 'fast-check';
 
 import { aBus, aDrive, aSailing, counted, delayed, inMinutes, NOW } from '../../../dev/fixtures/rows';
@@ -136,7 +136,15 @@ test.each([
   [-91, false, 'departed'],
   [-4, true, 'upcoming'],
 ])('a sailing scheduled in %i minutes with tracked=%s is %s', (minutes, tracked, expectedStatus) => {
-  expect(sailingStatus(aSailing({ scheduledDepart: inMinutes(minutes), tracked }), NOW)).toBe(expectedStatus);
+  expect(getSailingStatus(aSailing({ scheduledDepart: inMinutes(minutes), tracked }), NOW)).toBe(expectedStatus);
+});
+
+test.each([
+  [120, 'upcoming'],
+  [121, 'departed'],
+])('with a 120-minute bulletin, a sailing %i minutes past its time is %s', (elapsedMin, expectedStatus) => {
+  const sailing = delayed(aSailing({ scheduledDepart: inMinutes(-elapsedMin) }), 0, 120);
+  expect(getSailingStatus(sailing, NOW)).toBe(expectedStatus);
 });
 
 test('arrival includes the delay', () => {

@@ -7,7 +7,7 @@ import type { TransitOption } from '../model/transit';
 import { minutesBetween } from '../time';
 import { doorToTerminalMin, openConnections } from './connection';
 import { MIN_DELAY_MIN } from './delay';
-import { sailingStatus } from './departure';
+import { getSailingStatus } from './departure';
 import { oddsLeavingAt } from './odds';
 import type { Planned } from './plan';
 
@@ -19,18 +19,18 @@ const CURVE_TRAILING_MIN = 20;
 /** Returns `sailing.forecast` if it exceeds the known delay by at least `MIN_DELAY_MIN`, otherwise null. */
 export function getVisibleForecast(sailing: Sailing, now: Date): Forecast | null {
   const { forecast, delay } = sailing;
-  if (!forecast || sailingStatus(sailing, now) !== 'upcoming') return null;
+  if (!forecast || getSailingStatus(sailing, now) !== 'upcoming') return null;
   return forecast.minutes - (delay?.minutes ?? 0) >= MIN_DELAY_MIN ? forecast : null;
 }
 
 /** True if `sailing` has departed, or is cancelled and its scheduled time has passed. */
 export function isPastSailing(sailing: Sailing, now: Date): boolean {
-  const status = sailingStatus(sailing, now);
+  const status = getSailingStatus(sailing, now);
   return status === 'departed' || (status === 'cancelled' && new Date(sailing.scheduledDepart) < now);
 }
 
 export function filterUpcoming(sailings: readonly Sailing[], now: Date): Sailing[] {
-  return sailings.filter((sailing) => sailingStatus(sailing, now) === 'upcoming');
+  return sailings.filter((sailing) => getSailingStatus(sailing, now) === 'upcoming');
 }
 
 /** Returns the odds, in percent, of leaving at `leaveAt`. A transit plan takes the first of `options` at or after `leaveAt`. */

@@ -2,7 +2,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import { metresBetween, type Point } from '../geo';
 import { doorToTerminalMin, pickConnection } from './connection';
-import { arrivalDeadline, sailingStatus } from './departure';
+import { arrivalDeadline, getSailingStatus } from './departure';
 import { driveMinutes, floorToMinute, leaveByFor } from './leaveBy';
 import { type LeaveEarly, leaveEarly } from './leaveEarly';
 import { type Approach, currentOdds, type Odds } from './odds';
@@ -79,7 +79,7 @@ function getTransitTiming(connection: TransitOption | undefined): TravelTiming |
 
 /** Computes the odds and leave-by time for a trip at `now`. Shared by the screens and the reminder sweep. */
 export function planTrip({ sailing, mode, travel, bufferMin }: Trip, now: Date): Plan {
-  const status = sailingStatus(sailing, now);
+  const status = getSailingStatus(sailing, now);
   if (status === 'cancelled' || status === 'departed') return { state: status };
   if (mode === 'drive' && !sailing.takesCars) return { state: 'noCars' };
   if (travel.kind === 'needsStart') return { state: 'needsStart' };

@@ -4,7 +4,7 @@ import {
   type FillTrend,
   fillTrend,
   type Sailing,
-  sailingStatus,
+  getSailingStatus,
   shiftDate,
 } from '@dockward/core';
 
@@ -28,7 +28,7 @@ export function formatRelativeDate({ t, formatDate }: I18n, date: string, today:
 
 /** Returns null for an upcoming sailing with no delay. */
 export function getStatusBadge({ t }: I18n, sailing: Sailing, now: Date): BadgeProps | null {
-  switch (sailingStatus(sailing, now)) {
+  switch (getSailingStatus(sailing, now)) {
     case 'cancelled':
       return { label: t('sailings.cancelled'), tone: 'danger', icon: 'block' };
     case 'departed':
