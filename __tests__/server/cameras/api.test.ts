@@ -136,7 +136,7 @@ describe('GET /cameras/:id/image', () => {
   });
 
   test('answers 404 for an unknown camera', async () => {
-    expect((await (await startWithImage()).get('/cameras/99/image')).statusCode).toBe(404);
+    expect((await (await startWithImage()).sendGet('/cameras/99/image')).statusCode).toBe(404);
   });
 
   test('answers 503 for a camera that has had no valid image', async () => {
