@@ -22,7 +22,7 @@ export function DevFrame({ children }: PropsWithChildren) {
   return (
     <SafeAreaProvider>
       <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.banner}>
-        <Text numberOfLines={1} style={styles.text}>
+        <Text role="heading" aria-level={1} numberOfLines={1} style={styles.text}>
           {dataLabel}
         </Text>
         {!isPoulsboSelected && (

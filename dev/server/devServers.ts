@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { pino } from 'pino';
 import { z } from 'zod';
 
+import { registerCameraRoutes } from './cameras';
 import { type DevDatabase, namedDatabase, throwawayDatabase } from './databases';
 import { createSimulatedFerries } from './ferries';
 import { startOperator } from './operator';
@@ -89,7 +90,7 @@ export async function createLiveDevServer(): Promise<DevServer> {
 export async function createReplayDevServer(directory: string): Promise<DevServer> {
   const { feed, recordedAt } = loadRecording(directory);
   const clock = stoppedClock(recordedAt);
-  const operator = await startOperator(clock, [feed]);
+  const operator = await startOperator(clock, [feed, registerCameraRoutes]);
   const server = await createServerOnImportedData(operator.settings, await throwawayDatabase(), clock);
   return {
     server: { ...server, close: () => server.close().then(operator.close) },
