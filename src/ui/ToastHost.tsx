@@ -30,7 +30,7 @@ export function ToastHost() {
   if (!toast) return null;
   return (
     <View style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>
-      <Row aria-live="polite" style={[styles.toast, { backgroundColor: colors[toast.tone] }]}>
+      <Row style={[styles.toast, { backgroundColor: colors[toast.tone] }]}>
         <Icon name={toast.tone === 'success' ? 'check-circle' : 'error'} color="onSolid" />
         <Text variant="strong" color="onSolid">
           {t(toast.key, toast.values)}
