@@ -1,4 +1,5 @@
 export * from './geo';
+export * from './math';
 export * from './push';
 export * from './time';
 

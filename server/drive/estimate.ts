@@ -1,4 +1,4 @@
-import { type DriveTime, minutesBetween, OUTLOOK_STEP_MIN, OUTLOOK_STEPS } from '@dockward/core';
+import { clampNumber, type DriveTime, minutesBetween, OUTLOOK_STEP_MIN, OUTLOOK_STEPS } from '@dockward/core';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { RouteSummary } from './route';
@@ -29,7 +29,7 @@ export interface Timeline {
 
 function getLiveWeight(departure: Date, now: Date): number {
   const leadMin = Math.abs(minutesBetween(now, departure));
-  return Math.min(1, Math.max(0, (LIVE_HORIZON_MIN - leadMin) / (LIVE_HORIZON_MIN - LIVE_FULL_WEIGHT_MIN)));
+  return clampNumber((LIVE_HORIZON_MIN - leadMin) / (LIVE_HORIZON_MIN - LIVE_FULL_WEIGHT_MIN), 0, 1);
 }
 
 export function createTimeline(at: Date, now: Date): Timeline {

@@ -5,6 +5,7 @@ import { type AddressPoint, createEntry, type Entry } from './entry';
 import { formatName } from './normalize';
 import type { SourceRow } from './sourceFiles';
 import { FileLineError } from '../imports/csv';
+import { parseDecimal } from '../imports/numbers';
 
 /** An address with its street and town as the source spells them. `town` and `postcode` may be ''. */
 export interface AddressRecord {
@@ -22,7 +23,7 @@ const MAX_NAME_LENGTH = 200;
 function parseDegrees(row: SourceRow, column: 'lat' | 'lon', fileName: string): number {
   const text = row[column];
   if (text === '') return NaN;
-  const degrees = Number(text.replace(',', '.').replace('−', '-'));
+  const degrees = parseDecimal(text);
   const limit = MAX_DEGREES[column];
   if (Math.abs(degrees) <= limit) return degrees;
   const reason = `${column} is ${JSON.stringify(text)}; expected decimal degrees from -${limit} to ${limit}.`;

@@ -1,14 +1,10 @@
-import type { Point } from '@dockward/core';
+import { clampNumber, type Point } from '@dockward/core';
 import type { Position } from 'geojson';
 
 import { CAMERA_ZOOM, CHART_BOUNDS } from './constants';
 import type { Bounds, LngLat } from '../services/chart';
 
 const [WEST, SOUTH, EAST, NORTH] = CHART_BOUNDS;
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function toLngLat({ lat, lon }: Point): LngLat {
   return [lon, lat];
@@ -24,11 +20,11 @@ export function isOnChart({ lat, lon }: Point): boolean {
 
 /** The nearest position inside `CHART_BOUNDS`. */
 export function clampToChart([lon, lat]: LngLat): LngLat {
-  return [clampValue(lon, WEST, EAST), clampValue(lat, SOUTH, NORTH)];
+  return [clampNumber(lon, WEST, EAST), clampNumber(lat, SOUTH, NORTH)];
 }
 
 export function clampZoom(zoom: number): number {
-  return clampValue(zoom, CAMERA_ZOOM.min, CAMERA_ZOOM.max);
+  return clampNumber(zoom, CAMERA_ZOOM.min, CAMERA_ZOOM.max);
 }
 
 /** The smallest box that contains all `positions`. */

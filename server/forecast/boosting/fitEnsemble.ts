@@ -1,8 +1,9 @@
-import { createRandom } from '../../random';
-import { clampNumber } from '../aggregate';
+import { clampNumber } from '@dockward/core';
+
 import { type BinnedMatrix, createBinnedMatrix } from './bins';
 import type { Ensemble, Tree } from './ensemble';
 import { fitTree } from './fitTree';
+import { createRandom } from '../../random';
 
 const RANDOM_SEED = 1;
 const ROW_SAMPLE_RATE = 0.4;

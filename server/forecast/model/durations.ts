@@ -1,6 +1,6 @@
-import { directionBetween, DIRECTIONS, type RouteId } from '@dockward/core';
+import { clampNumber, directionBetween, DIRECTIONS, type RouteId } from '@dockward/core';
 
-import { aggregateBy, clampNumber, computeQuantile, type Lookup } from '../aggregate';
+import { aggregateBy, computeQuantile, type Lookup } from '../aggregate';
 import { type Departure, getDockId, type Leg, type LegPair, listLegPairs, type ServiceDay } from './legs';
 
 /** Percentiles of the minutes from arrival to departure. */

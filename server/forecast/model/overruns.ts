@@ -1,4 +1,5 @@
-import { clampNumber } from '../aggregate';
+import { clampNumber } from '@dockward/core';
+
 import { type Durations, estimateArrival, getCrossingMin, getTurnaround } from './durations';
 import { type Departure, getDelay, type LegPair } from './legs';
 

@@ -1,6 +1,6 @@
-import { weekdayOf } from '@dockward/core';
+import { clampNumber, weekdayOf } from '@dockward/core';
 
-import { aggregateBy, clampNumber, type Lookup } from '../aggregate';
+import { aggregateBy, type Lookup } from '../aggregate';
 import { type Durations, measureDurations } from './durations';
 import { getDelay, getDockId, getMinuteOfDay, type Leg, listLegPairs, type ServiceDay } from './legs';
 import { measureOverrun, type Overrun } from './overruns';

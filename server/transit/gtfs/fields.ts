@@ -1,5 +1,7 @@
 import { ServiceDate } from '@dockward/core';
 
+import { parseDecimal } from '../../imports/numbers';
+
 /** No trip runs past this hour of its service day. */
 export const MAX_SERVICE_HOURS = 72;
 
@@ -36,7 +38,7 @@ export function parseInteger<Column extends string>(
 }
 
 export function parseDegrees<Column extends string>(row: Row<Column>, column: Column, limit: number): number {
-  const value = Number(row[column].replace(',', '.').replace('\u2212', '-'));
+  const value = parseDecimal(row[column]);
   if (row[column] && Math.abs(value) <= limit) return value;
   throw createFieldError(row, column, `is not a number from -${limit} to ${limit}`);
 }
