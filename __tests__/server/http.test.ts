@@ -1,17 +1,15 @@
-import { administer } from '../../dev/server/databases';
+import { disconnectDatabase, reconnectDatabase } from '../../dev/server/databaseOutage';
 import { startServer } from '../support/server';
 
 test('/health reports the database, and answers 503 while it is away', async () => {
   const server = await startServer();
   expect((await server.get('/health')).json()).toMatchObject({ database: 'up', asOf: '2027-01-12T12:00:00-08:00' });
 
-  const { name } = server.database;
-  await administer(`alter database ${name} allow_connections false`);
-  await administer(`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`);
+  await disconnectDatabase(server.database);
   const down = await server.get('/health');
   expect([down.statusCode, down.json().database]).toEqual([503, 'down']);
 
-  await administer(`alter database ${name} allow_connections true`);
+  await reconnectDatabase(server.database);
   expect((await server.get('/health')).statusCode).toBe(200);
 });
 

@@ -50,6 +50,13 @@ export async function administer(statement: string): Promise<unknown[]> {
   return withConnection(await postgresUrl(), async (db) => (await sql.raw(statement).execute(db)).rows);
 }
 
+/** Terminates this role's sessions on database `name`. An ordinary role may not signal others, such as autovacuum. */
+export async function terminateSessions(name: string): Promise<void> {
+  await administer(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}' and usename = current_user`,
+  );
+}
+
 export interface DevDatabase {
   name: string;
   url: string;
@@ -73,7 +80,9 @@ export async function throwawayDatabase(): Promise<DevDatabase> {
     ...database,
     async close() {
       await database.close();
-      await administer(`drop database ${database.name} with (force)`);
+      await terminateSessions(database.name);
+      // A plain drop stops autovacuum workers itself. `with (force)` fails on them for an ordinary role.
+      await administer(`drop database ${database.name}`);
     },
   };
 }
