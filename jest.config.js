@@ -24,5 +24,5 @@ module.exports = {
   // Each worker opens connection pools, and PostgreSQL allows 100 connections by default.
   maxWorkers: 3,
   testTimeout: 120_000,
-  projects: [node('core'), node('server'), node('dev'), node('recordings'), phone('ios'), phone('android')],
+  projects: [...['core', 'server', 'valhalla', 'dev', 'recordings'].map(node), ...['ios', 'android'].map(phone)],
 };

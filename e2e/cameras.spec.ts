@@ -92,6 +92,7 @@ test('a broken image shows a placeholder, and Retry loads it', async ({ page, st
 test('with the feed down, the error and Retry appear over the last good images', async ({ page, startApp }) => {
   const app = await startApp();
   await openTab(page, 'Cameras');
+  await expectImageShown(getButton(page, SEATTLE_HOLDING));
 
   app.server.operator.setFault('HighwayCameras', 'fail');
   await app.advanceTime(1);

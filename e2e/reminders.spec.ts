@@ -49,7 +49,8 @@ test('Acceptance 6: a reminder with lead 5 appears as armed, and "Time to leave"
 }) => {
   const app = await startWithReminder(page, startApp);
 
-  await app.advanceTime(65 - SECOND);
+  // Only the server's clock advances. A sync by the page would lock the device row, and the due job would skip it.
+  await app.server.catchUp(app.clock.advance(65 - SECOND));
   expect(app.server.relay.sent).toEqual([]);
   await app.advanceTime(2 * SECOND);
 

@@ -37,5 +37,6 @@ defineLayoutTests('Doubtful start point', async ({ page, t, startApp, clickButto
   await startApp({ ferries, driveMin: null });
   await page.context().setGeolocation({ latitude: POULSBO.lat, longitude: POULSBO.lon, accuracy: 3_000 });
   await clickButton(/Seattle.*Bainbridge,/);
+  await page.getByText(t('odds.approximate.title')).waitFor();
   await checkState('sailings-far-side', t('odds.farSide.title'));
 });

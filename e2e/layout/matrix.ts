@@ -15,12 +15,8 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
 ];
 
-/** Layout does not depend on the theme, nor contrast on the language, so three runs cover both dimensions. */
-const VARIANTS = [
-  { language: 'en', theme: 'light' },
-  { language: 'es', theme: 'dark' },
-  { language: 'en', theme: 'highContrast' },
-];
+const THEMES = ['light', 'dark', 'highContrast'];
+const VARIANTS = ['en', 'es'].flatMap((language) => THEMES.map((theme) => ({ language, theme })));
 
 /** Emulates the OS text size setting. It scales style sheet rules only: icons and tab labels do not scale on a phone. */
 function scaleText(factor) {
@@ -39,7 +35,7 @@ async function checkViewports(page, label) {
     const message = `${label} ${viewport.width}`;
     await expect
       .configure({ soft: true })
-      .poll(() => page.evaluate(findLayoutDefects), { message, timeout: 3_000 })
+      .poll(() => page.evaluate(findLayoutDefects), { message })
       .toEqual([]);
     if (process.env.SCREENSHOT_DIR) await page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${message}.png` });
   }
@@ -80,7 +76,7 @@ export function defineLayoutTests(title, visitStates) {
         clickButton: (name) => page.getByRole('button', { name }).first().click(),
         async checkState(name, expectedText) {
           await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-          await checkScreen(page, `${name} ${settings.theme}`);
+          await checkScreen(page, `${name} ${settings.language} ${settings.theme}`);
         },
       });
     });

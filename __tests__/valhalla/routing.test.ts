@@ -1,23 +1,23 @@
-// Every test that loads Valhalla belongs in this file. Jest discards `retainedActors` (see openRouter.ts) between
-// files, so a second file in the same worker could be routed on this one's tiles.
+// This file runs in a Jest process of its own. Jest discards `retainedActors` (see openRouter.ts) between files, so
+// another file in the same worker could be routed on this one's tiles.
 import { spawnSync } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { terminalById, TERMINALS } from '@dockward/core';
 
-import { startOperator } from '../../../dev/server/operator';
-import { encodeOsmPbf } from '../../../dev/server/roads/osmPbf';
-import { createSampleRoads, MOTORWAY, TOWNS } from '../../../dev/server/roads/sampleRoads';
-import { registerTrafficRoutes } from '../../../dev/server/traffic';
-import { stoppedClock } from '../../../dev/stoppedClock';
-import { UsageError } from '../../../server/command';
-import { createDrive, createRoadDriveTimes } from '../../../server/drive';
-import { getRoadsDirectory, importRoads } from '../../../server/drive/importRoads';
-import { ignoreProgress } from '../../../server/imports/progress';
-import { createTrafficFeeds } from '../../../server/operator/traffic';
-import { closeAfterTest } from '../../support/server';
-import { createTemporaryDirectory } from '../../support/temporaryDirectory';
+import { startOperator } from '../../dev/server/operator';
+import { encodeOsmPbf } from '../../dev/server/roads/osmPbf';
+import { createSampleRoads, MOTORWAY, TOWNS } from '../../dev/server/roads/sampleRoads';
+import { registerTrafficRoutes } from '../../dev/server/traffic';
+import { stoppedClock } from '../../dev/stoppedClock';
+import { UsageError } from '../../server/command';
+import { createDrive, createRoadDriveTimes } from '../../server/drive';
+import { getRoadsDirectory, importRoads } from '../../server/drive/importRoads';
+import { ignoreProgress } from '../../server/imports/progress';
+import { createTrafficFeeds } from '../../server/operator/traffic';
+import { closeAfterTest } from '../support/server';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
 const NIGHT = new Date('2027-01-12T00:30:00-08:00');
 const [BAINBRIDGE, SEATTLE, EDMONDS, TAHLEQUAH, VASHON] = [3, 7, 8, 21, 22];
