@@ -3,7 +3,7 @@ import { minutesBetween } from '@dockward/core';
 import { defineLayoutTests } from './matrix';
 import { inMinutes, NOW } from '../../dev/fixtures/rows';
 import { scriptedFerries } from '../../dev/server/ferries';
-import { expect, openSailings, openTab } from '../support/fixtures';
+import { expect, openSailingDetail, openSailings, openTab } from '../support/fixtures';
 
 const BAINBRIDGE = 3;
 const PLACE = {
@@ -13,6 +13,15 @@ const PLACE = {
   lon: -122.52,
   createdAt: inMinutes(0),
 };
+
+/** Runs in the page. The browser's stand-in for the system schedule keeps it in localStorage. */
+function rejectScheduledNotifications() {
+  const { setItem } = Storage.prototype;
+  Storage.prototype.setItem = function (key, value) {
+    if (key === 'dev.scheduledNotifications') throw new Error('The schedule is full');
+    setItem.call(this, key, value);
+  };
+}
 
 defineLayoutTests('Reminders', async ({ page, t, startApp, clickButton, checkState }) => {
   const sailings = [
@@ -59,4 +68,23 @@ defineLayoutTests('Reminders', async ({ page, t, startApp, clickButton, checkSta
   await openSailings(page, direction);
   await armSailing('5:00');
   await checkState('reminders-denied', t('reminders.denied.title'));
+});
+
+defineLayoutTests('Reminder failures', async ({ page, t, startApp, clickButton, checkState }) => {
+  await startApp({
+    ferries: scriptedFerries({ sailings: [{ from: BAINBRIDGE, at: inMinutes(180) }] }),
+    search: '?push=off',
+  });
+  await openSailingDetail(page, t('common.fromTo', { from: 'Bainbridge', to: 'Seattle' }), '3:00');
+
+  await page.route('**/reminders', (route) => route.abort(), { times: 1 });
+  await clickButton(t('reminders.arm'));
+  await clickButton(t('reminders.confirmArm'));
+  await checkState('reminders-refused', t('reminders.notArmed'));
+
+  await page.evaluate(rejectScheduledNotifications);
+  await clickButton(t('reminders.confirmArm'));
+  await openTab(page, t('common.tabs.Reminders'));
+  await expect(page.getByText(t('reminders.toast.armed'))).toBeHidden();
+  await checkState('reminders-schedule-error', t('reminders.scheduleError.title'));
 });

@@ -1,6 +1,7 @@
 import { defineLayoutTests } from './matrix';
 import { inMinutes } from '../../dev/fixtures/rows';
 import { scriptedFerries } from '../../dev/server/ferries';
+import { openTab } from '../support/fixtures';
 
 const WEST_SEATTLE = { lat: 47.561, lon: -122.387 };
 
@@ -34,4 +35,13 @@ defineLayoutTests('Transit Leg', async ({ page, t, startApp, clickButton, checkS
   editReply = (reply) => ({ ...reply, options: [], stopNearby: false });
   await app.advanceTime(1);
   await checkState('transit-no-stop', t('transit.noStop.title'));
+
+  await page.route('**/transit?*', (route) => route.abort());
+  await app.advanceTime(6);
+  await checkState('transit-stale-error', t('odds.travelError.transit'));
+
+  await openTab(page, t('common.tabs.Settings'));
+  await page.getByRole('radio', { name: t('sailings.mode.drive') }).click();
+  await openTab(page, t('common.tabs.Routes'));
+  await checkState('transit-driving', t('transit.driving.title'));
 });

@@ -1,8 +1,9 @@
-import { type PropsWithChildren, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChartAttribution } from './ChartAttribution';
+import { ChartError } from './ChartError';
 import { CAMERA_ANIMATION_MS } from './constants';
 import { buildChartStyle } from './style';
 import type { CameraController } from './useCamera';
@@ -10,19 +11,29 @@ import { useChartTheme } from './useChartTheme';
 import { useI18n } from '../hooks/useI18n';
 import type { CameraPosition, ChartViewProps } from '../services/chart';
 import { useServices } from '../services/services';
-import { spacing } from '../theme/tokens';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { radius, spacing } from '../theme/tokens';
 
 interface Props extends Pick<ChartViewProps, 'overlays' | 'onPress'> {
   /** Describes the chart to screen readers. */
   label: string;
   camera: CameraController;
+  header?: ReactNode;
+  /** Banners. They scroll together with the chart's own load error. */
+  notices?: ReactNode;
   onCameraIdle?(position: CameraPosition): void;
 }
 
-/** The bundled chart in the current theme, with its attribution. `children` are laid out in a column on top of it. */
-export function Chart({ label, camera, overlays, onPress, onCameraIdle, children }: PropsWithChildren<Props>) {
+/** The bundled chart, with its attribution. `header`, `notices` and `children` form a column on top of it. */
+export function Chart({
+  label,
+  camera,
+  overlays,
+  onPress,
+  onCameraIdle,
+  header,
+  notices,
+  children,
+}: PropsWithChildren<Props>) {
   const { Chart: ChartView } = useServices();
   const { t } = useI18n();
   const theme = useChartTheme();
@@ -37,23 +48,7 @@ export function Chart({ label, camera, overlays, onPress, onCameraIdle, children
   return (
     <View style={styles.fill}>
       <View style={[styles.fill, { backgroundColor: theme.palette.water }]}>
-        {hasFailed ? (
-          <View style={[StyleSheet.absoluteFill, styles.error]}>
-            <EmptyState
-              icon="error-outline"
-              tone="danger"
-              title={t('fleet.chart.failedTitle')}
-              body={t('fleet.chart.failedBody')}
-            >
-              <Button
-                variant="secondary"
-                icon="refresh"
-                label={t('common.retry')}
-                onPress={() => setHasFailed(false)}
-              />
-            </EmptyState>
-          </View>
-        ) : (
+        {!hasFailed && (
           <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
             <ChartView
               key={theme.id}
@@ -68,6 +63,11 @@ export function Chart({ label, camera, overlays, onPress, onCameraIdle, children
             />
           </View>
         )}
+        {header}
+        <ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.noticesContent}>
+          {hasFailed && <ChartError onRetry={() => setHasFailed(false)} />}
+          {notices}
+        </ScrollView>
         {children}
       </View>
       <ChartAttribution />
@@ -77,5 +77,6 @@ export function Chart({ label, camera, overlays, onPress, onCameraIdle, children
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  error: { justifyContent: 'center', padding: spacing.xl },
+  notices: { flexGrow: 0, borderRadius: radius.card, marginTop: spacing.sm, marginHorizontal: spacing.md },
+  noticesContent: { gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RouteFilterChips } from './RouteFilterChips';
@@ -11,7 +11,7 @@ import { Chart } from '../../map/Chart';
 import { buildRiderOverlay } from '../../map/riderOverlay';
 import { useChartTheme } from '../../map/useChartTheme';
 import { useRiderPosition } from '../../map/useRiderPosition';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { OfflineBanner } from '../../ui/OfflineBanner';
 import { PanelError } from '../../ui/PanelError';
 
@@ -38,21 +38,24 @@ export function FleetChart({ map, children }: PropsWithChildren<{ map: LiveMap }
       camera={map.camera}
       overlays={overlays}
       onPress={map.handleChartPress}
+      header={
+        <View style={{ marginTop: top + spacing.sm }}>
+          <RouteFilterChips value={filter} onChange={map.applyFilter} />
+        </View>
+      }
+      notices={
+        <>
+          {feed.data && <OfflineBanner asOf={feed.data.source.fetchedAt ?? feed.data.asOf} />}
+          <PanelError title={i18n.t('fleet.unavailable')} feed={feed} />
+        </>
+      }
     >
-      <View style={{ marginTop: top + spacing.sm }}>
-        <RouteFilterChips value={filter} onChange={map.applyFilter} />
-      </View>
-      <ScrollView alwaysBounceVertical={false} style={styles.notices}>
-        {feed.data && <OfflineBanner asOf={feed.data.source.fetchedAt ?? feed.data.asOf} />}
-        <PanelError title={i18n.t('fleet.unavailable')} feed={feed} />
-      </ScrollView>
       <View style={styles.bottom}>{children}</View>
     </Chart>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, borderRadius: radius.card, marginTop: spacing.sm, marginHorizontal: spacing.md },
   bottom: {
     flexGrow: 1,
     flexShrink: 1,

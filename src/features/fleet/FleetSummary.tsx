@@ -14,7 +14,7 @@ export function FleetSummary({ map: { feed, vessels, now } }: { map: LiveMap }) 
   const fetchedAt = feed.data?.source.fetchedAt;
   if (!fetchedAt) {
     return (
-      <Text variant="strong" color="muted">
+      <Text variant="captionStrong" color="muted">
         {t(feed.errorCode ? 'fleet.summary.noPositions' : 'fleet.summary.loading')}
       </Text>
     );
