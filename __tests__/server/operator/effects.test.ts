@@ -1,17 +1,9 @@
-import { clockFace, DIRECTIONS, RouteId } from '@dockward/core';
+import { clockFace, DIRECTIONS } from '@dockward/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 
-import { parseEffects } from '../../../server/operator/ferries/effects';
+import { formatSailingEffect, parseText, TUESDAY_NOON } from './bulletinText';
 import { pacificIso, pacificOffset } from '../../../server/pacific';
-
-const TUESDAY_NOON = '2027-01-12T12:00:00-08:00';
-
-const parseText = (text, { routeIds = RouteId.options, publishedAt = TUESDAY_NOON } = {}) =>
-  parseEffects(text, { routeIds, isSingleRoute: true, publishedAt: new Date(publishedAt) });
-
-const formatSailingEffect = ({ kind, departTerminalId, arriveTerminalId, scheduledDepart }) =>
-  `${kind} ${departTerminalId}>${arriveTerminalId ?? '*'} ${pacificIso(scheduledDepart).slice(5, 16)}`;
 
 describe('delays', () => {
   const createDelay = (position, name, minutes) => ({ kind: 'behind', boat: { position, name }, minutes });

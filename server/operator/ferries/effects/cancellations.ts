@@ -1,16 +1,11 @@
-import { type BulletinEffect, minutesBetween, SERVICE_DAY_START_HOUR, shiftDate } from '@dockward/core';
+import type { BulletinEffect } from '@dockward/core';
 
 import { type BulletinContext, listDestinationIds } from './context';
-import { findDates } from './dates';
+import { createTimeResolver } from './departureTimes';
 import { parseSailingList, SAILING_LIST, type SailingMention } from './sailingLists';
 import { CLAUSE_START, isHedged } from './sentences';
-import { pacificIso, pacificTime, serviceDate } from '../../../pacific';
 
 type SailingEffect = Extract<BulletinEffect, { kind: 'cancelled' | 'reinstated' }>;
-
-/** A time of day that falls in this window around publication refers to that occurrence. */
-const NEAR_PAST_MIN = 3 * 60;
-const NEAR_FUTURE_MIN = 12 * 60;
 
 const AUXILIARY = '(?:(?:is|are|has been|have been|will be|remains?) )?(?:(?:now|also) )?';
 const LIST_AS_SUBJECT = `${CLAUSE_START}(?:[a-z]+'s )?(${SAILING_LIST}),? (?:(?:today|tonight|tomorrow) )?`;
@@ -62,51 +57,6 @@ function findStatements(sentences: string[]): Statement[] {
   return statements;
 }
 
-function findNearOccurrence(dates: string[], minuteOfDay: number, publishedAt: Date): Date | undefined {
-  return dates
-    .map((date) => pacificTime(date, minuteOfDay))
-    .find(
-      (time) =>
-        minutesBetween(time, publishedAt) <= NEAR_PAST_MIN && minutesBetween(publishedAt, time) <= NEAR_FUTURE_MIN,
-    );
-}
-
-const isAfterMidnight = (minuteOfDay: number) => minuteOfDay < SERVICE_DAY_START_HOUR * 60;
-
-function resolveDatedTime(date: string, minuteOfDay: number, publishedAt: Date): Date | undefined {
-  // "12:15 a.m. on Friday" can mean the calendar day or the end of Friday's service day.
-  return isAfterMidnight(minuteOfDay)
-    ? findNearOccurrence([date, shiftDate(date, 1)], minuteOfDay, publishedAt)
-    : pacificTime(date, minuteOfDay);
-}
-
-function resolveUndatedTime(minuteOfDay: number, publishedAt: Date): Date {
-  const today = serviceDate(publishedAt);
-  const tomorrow = shiftDate(today, 1);
-  return (
-    findNearOccurrence([today, tomorrow], minuteOfDay, publishedAt) ??
-    pacificTime(isAfterMidnight(minuteOfDay) ? tomorrow : today, minuteOfDay)
-  );
-}
-
-/** Returns a function that gives the departure time of a mention, or undefined when its date is ambiguous. */
-function createTimeResolver(sentences: string[], publishedAt: Date) {
-  const allDates = findDates(sentences.join('\n'), publishedAt);
-  const cancellationDates = findDates(sentences.filter((each) => each.includes('cancel')).join('\n'), publishedAt);
-
-  return (sentence: string, minuteOfDay: number): Date | undefined => {
-    const sentenceDates = findDates(sentence, publishedAt);
-    const [date, ...otherDates] = sentenceDates.length > 0 ? sentenceDates : cancellationDates;
-    if (date === null || otherDates.length > 0) return undefined;
-    if (date) return resolveDatedTime(date, minuteOfDay, publishedAt);
-
-    // A date in an unrelated sentence cannot set the day, but it can contradict the default.
-    const time = resolveUndatedTime(minuteOfDay, publishedAt);
-    const isConfirmed = allDates.includes(serviceDate(time)) || allDates.includes(pacificIso(time).slice(0, 10));
-    return allDates.length === 0 || isConfirmed ? time : undefined;
-  };
-}
-
 /** Null stands for every destination. Terminals outside the bulletin's routes are dropped. */
 function resolveDestinationIds(mention: SailingMention, context: BulletinContext): (number | null)[] {
   const servedIds = listDestinationIds(mention.departTerminalId, context);
@@ -118,8 +68,10 @@ const getDepartureKey = (effect: SailingEffect) => `${effect.departTerminalId} $
 
 /** Cancelled and reinstated sailings. A departure that the text both cancels and reinstates is reinstated. */
 export function parseCancellations(sentences: string[], context: BulletinContext): SailingEffect[] {
-  const resolveTime = createTimeResolver(sentences, context.publishedAt);
-  const effects = findStatements(sentences).flatMap(({ kind, sentence, list }) =>
+  const statements = findStatements(sentences);
+  const listedMinutes = statements.flatMap(({ list }) => parseSailingList(list)).map(({ minuteOfDay }) => minuteOfDay);
+  const resolveTime = createTimeResolver(sentences, [...new Set(listedMinutes)], context.publishedAt);
+  const effects = statements.flatMap(({ kind, sentence, list }) =>
     parseSailingList(list).flatMap((mention) => {
       const scheduledDepart = resolveTime(sentence, mention.minuteOfDay);
       if (!scheduledDepart) return [];
