@@ -1,3 +1,5 @@
+import { normalizeCauses } from './causes';
+
 /** Longer sentences are not parsed, which bounds the cost of every pattern. */
 const MAX_SENTENCE_LENGTH = 400;
 
@@ -48,13 +50,14 @@ export const CLAUSE_START = String.raw`(?<=^|[-:;,] ?|\bupdate )`;
 
 /**
  * Splits plain text into normalized sentences: lowercase, without abbreviation periods or route labels, and with
- * each terminal written as "@" and its id.
+ * each terminal written as "@" and its id, and each cause starting with "because of".
  */
 export function splitSentences(text: string): string[] {
   return NORMALIZATIONS.reduce((result, [pattern, value]) => result.replace(pattern, value), text.toLowerCase())
     .split(/[.!](?: |$)|\n/m)
     .map((sentence) => sentence.replace(/^[-:• ]+/, '').trim())
-    .filter((sentence) => sentence && sentence.length <= MAX_SENTENCE_LENGTH);
+    .filter((sentence) => sentence && sentence.length <= MAX_SENTENCE_LENGTH)
+    .map(normalizeCauses);
 }
 
 /** Whether the sentence is a forecast, a condition or a recollection rather than a present fact. */
