@@ -55,6 +55,8 @@ export interface BulletinReport {
   publishedAt: Date;
   /** Empty when the wording is doubtful. */
   effects: BulletinEffect[];
+  /** The text says that all service runs again, which reverses the cancellations of its earlier versions. */
+  restoresService: boolean;
 }
 
 export interface PastDeparture {

@@ -1,14 +1,33 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { type Bulletin, isStale, listBulletinEffects, type PublishedEffect, type RouteId } from '@dockward/core';
 
 import type { BoardState, BulletinRecord } from './state';
 import type { BulletinReport } from '../operator/feeds';
 import { pacificIso } from '../pacific';
 
-/** An edit that drops a sailing whose time has passed is no reversal, so that cancellation gets a record of its own. */
-function archiveElapsedCancellations(bulletins: BoardState['bulletins'], superseded: BulletinRecord, now: Date): void {
-  const effects = superseded.effects.filter((effect) => effect.kind === 'cancelled' && effect.scheduledDepart <= now);
-  const id = `${superseded.id}@${superseded.publishedAt.toISOString()}`;
-  if (effects.length > 0) bulletins.set(id, { ...superseded, id, effects, withdrawnAt: now });
+type BulletinRecords = BoardState['bulletins'];
+
+/** An edit that omits a cancellation or a reversal does not undo it, so those stay in a record of their own. */
+function archiveOmittedEffects(bulletins: BulletinRecords, edited: BulletinRecord, now: Date): void {
+  const previous = bulletins.get(edited.id);
+  if (!previous) return;
+  const effects = previous.effects.filter(
+    (effect) => 'scheduledDepart' in effect && !edited.effects.some((each) => isDeepStrictEqual(each, effect)),
+  );
+  if (effects.length > 0)
+    bulletins.set(`${edited.id}@${now.toISOString()}`, { ...previous, effects, withdrawnAt: now });
+}
+
+/** Removes, from every stored version of a bulletin, the cancellations of sailings after `publishedAt`. */
+function removeUpcomingCancellations(bulletins: BulletinRecords, { id, publishedAt }: BulletinRecord): void {
+  for (const [key, version] of bulletins) {
+    if (version.id !== id) continue;
+    const effects = version.effects.filter(
+      (effect) => effect.kind !== 'cancelled' || effect.scheduledDepart <= publishedAt,
+    );
+    bulletins.set(key, { ...version, effects });
+  }
 }
 
 /**
@@ -26,10 +45,11 @@ export function recordBulletins(
     throw new Error('The bulletins reply is empty');
   }
   for (const bulletin of listed) bulletins.set(bulletin.id, { ...bulletin, withdrawnAt: now });
-  for (const report of reports) {
-    const previous = bulletins.get(report.id);
-    if (previous && previous.publishedAt < report.publishedAt) archiveElapsedCancellations(bulletins, previous, now);
-    bulletins.set(report.id, { ...report, withdrawnAt: null });
+  for (const { restoresService, ...report } of reports) {
+    const record = { ...report, withdrawnAt: null };
+    if (restoresService) removeUpcomingCancellations(bulletins, record);
+    archiveOmittedEffects(bulletins, record, now);
+    bulletins.set(record.id, record);
   }
 }
 

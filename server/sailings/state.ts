@@ -26,8 +26,8 @@ export interface Timetable {
   entries: TimetableEntry[];
 }
 
-export interface BulletinRecord extends BulletinReport {
-  /** When the feed stopped listing the bulletin. */
+export interface BulletinRecord extends Omit<BulletinReport, 'restoresService'> {
+  /** When the feed stopped listing this version of the bulletin. */
   withdrawnAt: Date | null;
 }
 
@@ -38,7 +38,7 @@ export interface BoardState {
   /** By sailing id, like `spaces` and `trackedAt`. */
   departures: PersistentMap<DepartureState>;
   spaces: PersistentMap<SpaceSeries>;
-  /** By bulletin id. */
+  /** By bulletin id; a superseded version by its id and the time of the edit. */
   bulletins: PersistentMap<BulletinRecord>;
   /** By feed name, the time of its last successful poll: the age of the state that a restart restores. */
   polledAt: PersistentMap<Date>;

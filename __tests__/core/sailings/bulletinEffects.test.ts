@@ -29,6 +29,12 @@ function publishEffects(...effects) {
   );
 }
 
+test('effects published at the same time are ordered by how long they stayed listed', () => {
+  const effects = publishEffects({ ...BEHIND, withdrawn: 9 }, BEHIND, { ...BEHIND, withdrawn: 5 });
+
+  expect(effects.map(({ withdrawnAt }) => withdrawnAt)).toEqual([toTime(5), toTime(9), null]);
+});
+
 describe('a vessel is behind', () => {
   const WHOLE_ROUTE = { ...BEHIND, boat: { position: null, name: null } };
 

@@ -13,6 +13,7 @@ test('a notice is converted field by field', () => {
     text: 'No coffee.',
     publishedAt: parsePacificTime('12:00'),
     effects: [],
+    restoresService: false,
   });
 });
 
@@ -56,4 +57,20 @@ test.each([
 ])('a vessel position in a bulletin for routes %j gives %i effects', (AffectedRouteIDs, expectedCount) => {
   const { effects } = parseAlert({ AffectedRouteIDs, AlertFullTitle: 'Vessel #2 is 20 minutes late' });
   expect(effects).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['Sea/BI - Service restored', true],
+  ['Update: Regular service has resumed.', true],
+  ['All sailings will sail as scheduled', true],
+  ['Service may be restored', false],
+  ['If a crew is found, all sailings will sail as scheduled', false],
+  ['Tomorrow, all sailings will sail as scheduled', false],
+  ['All other sailings will sail as scheduled', false],
+  ['Service restored with the 4 p.m. from Seattle', false],
+  ['Elevator service restored', false],
+  ['One-boat service restored', false],
+  ['Tacoma remains out of service', false],
+])('%j gives restoresService %p', (AlertFullTitle, expected) => {
+  expect(parseAlert({ AlertFullTitle }).restoresService).toBe(expected);
 });

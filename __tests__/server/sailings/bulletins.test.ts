@@ -49,16 +49,54 @@ test('a cancellation lasts until it is reversed', async () => {
   expect(await fetchField(server, 'cancelled')).toEqual([false, false, false]);
 });
 
-test.each([
-  ['before its time reinstates it', 59, false],
-  ['after its time leaves it cancelled', 61, true],
-])('an edit that drops a sailing %s', async (_description, minutes, expected) => {
-  const script = { sailings, bulletins: [CANCELLATION] };
-  const server = await startScriptedServer(script);
-  script.bulletins = [{ id: CANCELLATION.id, title: 'Sea/BI - Service restored' }];
-  await server.step(minutes);
+describe('editing a cancellation', () => {
+  const VAGUE = { title: 'Tacoma remains out of service. Updates to be provided.' };
+  const RESTORED = { title: 'Sea/BI - Service restored' };
+  let script;
+  let server;
 
-  expect(await fetchField(server, 'cancelled')).toEqual([false, false, expected]);
+  beforeEach(async () => {
+    script = { sailings, bulletins: [CANCELLATION] };
+    server = await startScriptedServer(script);
+  });
+
+  async function publishVersion(bulletin, elapsedMin = 1) {
+    script.bulletins = [{ id: CANCELLATION.id, ...bulletin }];
+    await server.step(elapsedMin);
+  }
+
+  test.each([
+    ['to name no sailing keeps it', [VAGUE], true],
+    ['under its original time keeps it', [{ ...VAGUE, at: inMinutes(0) }], true],
+    ['and then withdrawing it keeps it', [VAGUE, NOTICE], true],
+    ['to a reversal ends it', [VAGUE, REVERSAL], false],
+    ['to restored service ends it', [VAGUE, RESTORED], false],
+    ['again after its reversal does not renew it', [REVERSAL, VAGUE], false],
+    ['after another bulletin has reversed it does not renew it', [{ ...REVERSAL, id: 3 }, VAGUE], false],
+    ['to a reversal under its original time outlasts withdrawal', [{ ...REVERSAL, at: inMinutes(0) }, NOTICE], false],
+  ])('%s', async (_description, versions, expected) => {
+    for (const version of versions) await publishVersion(version);
+
+    expect(await fetchField(server, 'cancelled')).toEqual([false, false, expected]);
+  });
+
+  test('to a different list cancels both lists', async () => {
+    await publishVersion({ title: 'Sea/BI - The 1230 BI>SEA is cancelled.' });
+
+    expect(await fetchField(server, 'cancelled')).toEqual([false, true, true]);
+  });
+
+  test("to restored service after the sailing's time keeps it", async () => {
+    await publishVersion(RESTORED, 61);
+
+    expect(await fetchField(server, 'cancelled')).toEqual([false, false, true]);
+  });
+
+  test('shows only the latest version', async () => {
+    await publishVersion(VAGUE);
+
+    expect((await server.fetchDay()).bulletins).toMatchObject([VAGUE]);
+  });
 });
 
 test('a cancellation survives a restart after the feed has dropped its bulletin', async () => {

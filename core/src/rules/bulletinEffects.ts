@@ -35,6 +35,8 @@ interface Publication {
 
 export type PublishedEffect = BulletinEffect & Publication;
 
+const getListedUntilMs = ({ withdrawnAt }: Publication) => withdrawnAt?.getTime() ?? Number.MAX_SAFE_INTEGER;
+
 /** The effects of one route's bulletins in order of precedence: of two about the same subject, the last applies. */
 export function listBulletinEffects(
   bulletins: readonly (Publication & { effects: BulletinEffect[] })[],
@@ -43,9 +45,7 @@ export function listBulletinEffects(
     .flatMap(({ effects, publishedAt, withdrawnAt }) =>
       effects.map((effect) => ({ ...effect, publishedAt, withdrawnAt })),
     )
-    .sort(
-      (a, b) => a.publishedAt.getTime() - b.publishedAt.getTime() || Number(!a.withdrawnAt) - Number(!b.withdrawnAt),
-    );
+    .sort((a, b) => a.publishedAt.getTime() - b.publishedAt.getTime() || getListedUntilMs(a) - getListedUntilMs(b));
 }
 
 function servesTerminals(sailing: TrackedSailing, departTerminalId: number, arriveTerminalId: number | null): boolean {

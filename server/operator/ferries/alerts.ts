@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { BulletinReport } from '../feeds';
 import { readReply, rowsOf } from '../wire';
-import { parseEffects } from './effects';
+import { isServiceRestored, parseEffects } from './effects';
 import { Id, PlainText, RealDate } from './fields';
 import { isSingleRoute, routesNumbered } from './routes';
 
@@ -36,17 +36,19 @@ export function readAlerts(body: unknown): BulletinReport[] {
     const { RouteAlertText: summary, BulletinText: details, PublishDate: publishedAt } = alert;
     const title = alert.AlertFullTitle || summary;
     const includesSummary = addsToTitle(summary, title) && !squash(details).includes(squash(summary));
+    const fullText = [title, summary, details].join('\n');
     return {
       id: String(alert.BulletinID),
       routeIds,
       title,
       text: includesSummary ? `${summary}\n${details}`.trim() : details,
       publishedAt,
-      effects: parseEffects([title, summary, details].join('\n'), {
+      effects: parseEffects(fullText, {
         routeIds,
         isSingleRoute: !alert.AllRoutesFlag && isSingleRoute(alert.AffectedRouteIDs),
         publishedAt,
       }),
+      restoresService: isServiceRestored(fullText, publishedAt),
     };
   });
 }

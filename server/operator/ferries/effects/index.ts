@@ -4,8 +4,21 @@ import { parseCancellations } from './cancellations';
 import type { BulletinContext } from './context';
 import { mentionsOtherDay } from './dates';
 import { parseDelays } from './delays';
-import { isHedged, splitSentences } from './sentences';
+import { CLAUSE_START, isHedged, splitSentences } from './sentences';
 import { parseWaits } from './waits';
+
+const SERVICE_RESTORED = new RegExp(
+  `${CLAUSE_START}(?:(?:(?:full|normal|regular) )?service (?:is |has been |has )?(?:now )?(?:restored|resumed)|all sailings will (?:now )?(?:sail|run|operate) as scheduled)$`,
+);
+
+function filterCurrentFacts(sentences: string[], publishedAt: Date): string[] {
+  return sentences.filter((each) => !isHedged(each) && !mentionsOtherDay(each, publishedAt));
+}
+
+/** Whether a bulletin's plain text states that the whole of the service is running again. */
+export function isServiceRestored(text: string, publishedAt: Date): boolean {
+  return filterCurrentFacts(splitSentences(text), publishedAt).some((sentence) => SERVICE_RESTORED.test(sentence));
+}
 
 /**
  * The effects that a bulletin's plain text states as fact. Each parser accepts a closed grammar, so any other wording
@@ -13,7 +26,7 @@ import { parseWaits } from './waits';
  */
 export function parseEffects(text: string, context: BulletinContext): BulletinEffect[] {
   const sentences = splitSentences(text);
-  const currentFacts = sentences.filter((each) => !isHedged(each) && !mentionsOtherDay(each, context.publishedAt));
+  const currentFacts = filterCurrentFacts(sentences, context.publishedAt);
   return [
     ...parseCancellations(sentences, context),
     ...parseDelays(currentFacts, context),
