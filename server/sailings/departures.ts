@@ -4,10 +4,12 @@ import {
   isCancelledByBulletin,
   MAX_DELAY_MIN,
   RouteId,
+  STALE_AFTER_MIN,
   type TrackedSailing,
   trackFleet,
 } from '@dockward/core';
 import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 
 import { listRouteEffects } from './bulletins';
@@ -38,6 +40,15 @@ export function listTrackedSailings(
   return sailings.map((sailing) =>
     isCancelledByBulletin(sailing, sailings, effects) ? { ...sailing, cancelled: true } : sailing,
   );
+}
+
+/**
+ * The time of the newest position, which is the age of the feed: docked vessels keep reporting overnight. A timestamp
+ * too far ahead of `now` to be clock skew is ignored. With no timestamp to go by, returns `now`.
+ */
+export function findFleetTime(reports: VesselReport[], now: Date): Date {
+  const times = reports.map(({ updatedAt }) => updatedAt).filter((time) => time <= addMinutes(now, STALE_AFTER_MIN));
+  return times.length > 0 ? min([max(times), now]) : now;
 }
 
 /** Stores one poll's positions, and updates the departure states from them. */

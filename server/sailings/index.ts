@@ -1,4 +1,5 @@
 import {
+  isStale,
   parseSailingId,
   planningDates,
   RouteId,
@@ -9,7 +10,7 @@ import {
 } from '@dockward/core';
 
 import { recordBulletins } from './bulletins';
-import { recordFleet, updateDepartures } from './departures';
+import { findFleetTime, recordFleet, updateDepartures } from './departures';
 import { registerSailingRoutes } from './routes';
 import { type AddForecasts, createSnapshot, type Snapshot } from './snapshot';
 import { recordSpaces } from './spaces';
@@ -17,8 +18,8 @@ import { type BoardState, loadState, pruneState, saveState } from './state';
 import { createTimetablePoller, type RefreshPolicy } from './timetables';
 import type { Job } from '../jobs';
 import type { FerryFeeds } from '../operator/feeds';
-import { serviceDate } from '../pacific';
-import { createSource, type Source } from '../source';
+import { pacificIso, serviceDate } from '../pacific';
+import { createSource } from '../source';
 import type { Base, Subject } from '../subject';
 
 export type { AddForecasts } from './snapshot';
@@ -44,15 +45,26 @@ function combineStatuses(statuses: SourceStatus[]): SourceStatus {
   return { fetchedAt: oldest?.fetchedAt ?? null, healthy: statuses.every(({ healthy }) => healthy) };
 }
 
-/** A source whose `fetchedAt` survives a restart. */
-function createPersistentSource({ polledAt }: BoardState, feedName: string): Source {
-  const source = createSource(polledAt.get(feedName));
+interface PersistentSource {
+  /** `read` resolves to the time of the data that it stored. Stale data fails the poll. */
+  pollFeed(now: Date, read: () => Promise<Date>): Promise<void>;
+  getStatus(): SourceStatus;
+}
+
+/** A source whose `fetchedAt` is the time of its data, and survives a restart. */
+function createPersistentSource({ polledAt }: BoardState, feedName: string): PersistentSource {
+  const source = createSource();
   return {
-    status: source.status,
-    async attempt(now, read) {
-      const result = await source.attempt(now, read);
-      polledAt.set(feedName, now);
-      return result;
+    pollFeed: (now, read) =>
+      source.attempt(now, async () => {
+        const dataTime = await read();
+        polledAt.set(feedName, dataTime);
+        if (isStale(dataTime, now))
+          throw new Error(`The ${feedName} feed has not updated since ${pacificIso(dataTime)}`);
+      }),
+    getStatus() {
+      const dataTime = polledAt.get(feedName);
+      return { fetchedAt: dataTime ? pacificIso(dataTime) : null, healthy: source.status().healthy };
     },
   };
 }
@@ -72,9 +84,9 @@ export async function createSailings(
   let snapshot: Snapshot | undefined;
 
   const getLiveStatuses = () => ({
-    vessels: sources.vessels.status(),
-    space: sources.space.status(),
-    bulletins: sources.bulletins.status(),
+    vessels: sources.vessels.getStatus(),
+    space: sources.space.getStatus(),
+    bulletins: sources.bulletins.getStatus(),
   });
 
   const addOptionalForecasts: AddForecasts = (sailings, vessels, now) => {
@@ -117,15 +129,23 @@ export async function createSailings(
         await timetables.pollDate(date, FUTURE_DAY_POLICY, now);
     }),
     createPollJob('bulletins', FEED_INTERVAL_MS, (now) =>
-      sources.bulletins.attempt(now, async () =>
-        recordBulletins(state, await ferries.bulletins(), sources.bulletins.status().fetchedAt, now),
-      ),
+      sources.bulletins.pollFeed(now, async () => {
+        recordBulletins(state, await ferries.bulletins(), sources.bulletins.getStatus().fetchedAt, now);
+        return now;
+      }),
     ),
     createPollJob('space', FEED_INTERVAL_MS, (now) =>
-      sources.space.attempt(now, async () => recordSpaces(state, await ferries.space(), now)),
+      sources.space.pollFeed(now, async () => {
+        recordSpaces(state, await ferries.space(), now);
+        return now;
+      }),
     ),
     createPollJob('vessels', VESSEL_INTERVAL_MS, (now) =>
-      sources.vessels.attempt(now, async () => recordFleet(state, await ferries.vessels(), now)),
+      sources.vessels.pollFeed(now, async () => {
+        const reports = await ferries.vessels();
+        recordFleet(state, reports, now);
+        return findFleetTime(reports, now);
+      }),
     ),
     {
       name: 'save sailings',

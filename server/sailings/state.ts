@@ -40,7 +40,7 @@ export interface BoardState {
   spaces: PersistentMap<SpaceSeries>;
   /** By bulletin id; a superseded version by its id and the time of the edit. */
   bulletins: PersistentMap<BulletinRecord>;
-  /** By feed name, the time of its last successful poll: the age of the state that a restart restores. */
+  /** By feed name, the time of its newest data: the age of the state that a restart restores. */
   polledAt: PersistentMap<Date>;
   /** Not persisted, like `fleet`: no position is live after a restart. */
   trackedAt: Map<string, Date>;

@@ -49,6 +49,38 @@ test('a sailing keeps its delay but is untracked once the vessel feed has been d
   expect(await server.fetchSailings()).toMatchObject([{ tracked: false, departed: false, delay: { minutes: 7 } }]);
 });
 
+describe('the age of the vessel feed', () => {
+  async function pollStatus(boats, elapsedMin) {
+    const server = await startScriptedServer({ boats });
+    await server.step(elapsedMin);
+    return (await server.fetchDay()).sources.vessels;
+  }
+
+  test.each([
+    [5, true],
+    [6, false],
+    [30, false],
+  ])('is that of its frozen positions, which after %i minutes gives healthy %p', async (elapsedMin, healthy) => {
+    expect(await pollStatus([{ updatedAt: inMinutes(0) }], elapsedMin)).toEqual({ fetchedAt: inMinutes(0), healthy });
+  });
+
+  test('is known when the feed froze before the server started', async () => {
+    expect(await pollStatus([{ updatedAt: inMinutes(-30) }], 1)).toEqual({ fetchedAt: inMinutes(-30), healthy: false });
+  });
+
+  test("ignores an idle vessel's old position", async () => {
+    const boats = [{}, { vessel: 'Spokane', inService: false, updatedAt: inMinutes(-600) }];
+
+    expect(await pollStatus(boats, 30)).toEqual({ fetchedAt: inMinutes(30), healthy: true });
+  });
+
+  test('ignores a timestamp far in the future', async () => {
+    const boats = [{ updatedAt: inMinutes(0) }, { vessel: 'Spokane', updatedAt: inMinutes(600) }];
+
+    expect(await pollStatus(boats, 30)).toEqual({ fetchedAt: inMinutes(0), healthy: false });
+  });
+});
+
 test('a count is served while the other feeds are still hanging', async () => {
   const server = await startScriptedServer(script, { operatorTimeoutMs: 600_000 });
   for (const name of ['timetable', 'vessels', 'bulletins']) server.operator.setFault(FEED_PATHS[name], 'hang');
