@@ -1,4 +1,4 @@
-import type { BulletinEffect, Point, RouteId } from '@dockward/core';
+import type { BulletinEffect, Direction, Point, RouteId } from '@dockward/core';
 
 /** One departure towards one destination. On the triangle, a departure that serves two has a row for each. */
 export interface TimetableRow {
@@ -72,6 +72,8 @@ export interface PastDeparture {
 export interface FerryFeeds {
   /** Every direction of a route on one service day. */
   timetable(routeId: RouteId, date: string): Promise<TimetableRow[]>;
+  /** Whether the operator states that `direction` has no service on `date`. False for an empty or failed reply. */
+  confirmNoService(direction: Direction, date: string): Promise<boolean>;
   /** The whole fleet. */
   vessels(): Promise<VesselReport[]>;
   /** Sailings from our terminals. A terminal that publishes no count has no rows. */

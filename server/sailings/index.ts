@@ -75,7 +75,7 @@ export async function createSailings(
   addForecasts: AddForecasts,
 ): Promise<SailingBoard & Subject> {
   const state = await loadState(db);
-  const timetables = createTimetablePoller(state, ferries);
+  const timetables = createTimetablePoller(state, ferries, log);
   const sources = {
     vessels: createPersistentSource(state, 'vessels'),
     space: createPersistentSource(state, 'space'),

@@ -1,4 +1,5 @@
-import { makeSailingId, minutesBetween, RouteId, type SourceStatus } from '@dockward/core';
+import { type Direction, DIRECTIONS, makeSailingId, minutesBetween, RouteId, type SourceStatus } from '@dockward/core';
+import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 import { type BoardState, getDayKey, type TimetableEntry } from './state';
@@ -20,15 +21,28 @@ export interface TimetablePoller {
   getStatus(routeId: RouteId, date: string): SourceStatus;
 }
 
-const getTerminalPair = (row: TimetableRow) => [row.departTerminalId, row.arriveTerminalId].sort().join();
+function servesAnyDirection(row: TimetableRow, directions: Direction[]): boolean {
+  return directions.some(({ from, to }) => row.departTerminalId === from.id && row.arriveTerminalId === to.id);
+}
 
-/** The entries for `rows`, plus the `previous` entries that `rows` omits. */
-function mergeEntries(previous: TimetableEntry[], rows: TimetableRow[], date: string): TimetableEntry[] {
+/** The directions of a route that have no row although another has. */
+function listOmittedDirections(routeId: RouteId, rows: TimetableRow[]): Direction[] {
+  if (rows.length === 0) return [];
+  return DIRECTIONS.filter(
+    (direction) => direction.routeId === routeId && !rows.some((row) => servesAnyDirection(row, [direction])),
+  );
+}
+
+/** The entries for `rows`, plus the `previous` entries that it omits. Those of `failedDirections` are not missing. */
+function mergeEntries(
+  previous: TimetableEntry[],
+  rows: TimetableRow[],
+  failedDirections: Direction[],
+  date: string,
+): TimetableEntry[] {
   const entries = new Map<string, TimetableEntry>();
-  // Each side of the triangle is a separate request, and an empty reply for one side must not cancel its sailings.
-  const listedPairs = new Set(rows.map(getTerminalPair));
   for (const entry of previous) {
-    const missingCount = entry.missingCount + (listedPairs.has(getTerminalPair(entry)) ? 1 : 0);
+    const missingCount = entry.missingCount + (servesAnyDirection(entry, failedDirections) ? 0 : 1);
     entries.set(entry.id, { ...entry, missingCount });
   }
   for (const row of rows) {
@@ -40,8 +54,32 @@ function mergeEntries(previous: TimetableEntry[], rows: TimetableRow[], date: st
   );
 }
 
-export function createTimetablePoller(state: BoardState, ferries: FerryFeeds): TimetablePoller {
+export function createTimetablePoller(state: BoardState, ferries: FerryFeeds, log: FastifyBaseLogger): TimetablePoller {
   const attempts = new LRUCache<string, { at: Date; healthy: boolean }>({ max: 100 });
+
+  /** Stores what the feed lists, and returns whether that settles every direction. If not, `fetchedAt` stays. */
+  async function refreshTimetable(routeId: RouteId, date: string, now: Date): Promise<boolean> {
+    const key = getDayKey(routeId, date);
+    const rows = await ferries.timetable(routeId, date);
+    const previous = state.timetables.get(key) ?? { fetchedAt: now, entries: [] };
+    const hasNoService = rows.length === 0 && previous.entries.length === 0;
+    if (!hasNoService && !rows.some(({ scheduledDepart }) => serviceDate(scheduledDepart) === date)) {
+      throw new Error(`The ${routeId} timetable has no sailing on ${date}`);
+    }
+
+    const omittedDirections = listOmittedDirections(routeId, rows);
+    const confirmations = await Promise.all(omittedDirections.map((each) => ferries.confirmNoService(each, date)));
+    const failedDirections = omittedDirections.filter((_direction, index) => !confirmations[index]);
+    const entries = mergeEntries(previous.entries, rows, failedDirections, date);
+    const hasPendingCancellation = entries.some(
+      (entry) => servesAnyDirection(entry, omittedDirections) && entry.missingCount < MISSING_COUNT_LIMIT,
+    );
+    const isComplete = failedDirections.length === 0 && !hasPendingCancellation;
+    if (!isComplete)
+      log.warn({ date, directionIds: omittedDirections.map(({ id }) => id) }, 'A timetable omits directions');
+    state.timetables.set(key, { fetchedAt: isComplete ? now : previous.fetchedAt, entries });
+    return isComplete;
+  }
 
   async function pollRoute(routeId: RouteId, date: string, policy: RefreshPolicy, now: Date): Promise<void> {
     const key = getDayKey(routeId, date);
@@ -50,14 +88,7 @@ export function createTimetablePoller(state: BoardState, ferries: FerryFeeds): T
     if (last && Math.abs(minutesBetween(last.at, now)) < intervalMin) return;
 
     try {
-      const rows = await ferries.timetable(routeId, date);
-      const previous = state.timetables.get(key)?.entries ?? [];
-      const hasNoService = rows.length === 0 && previous.length === 0;
-      if (!hasNoService && !rows.some(({ scheduledDepart }) => serviceDate(scheduledDepart) === date)) {
-        throw new Error(`The ${routeId} timetable has no sailing on ${date}`);
-      }
-      state.timetables.set(key, { fetchedAt: now, entries: mergeEntries(previous, rows, date) });
-      attempts.set(key, { at: now, healthy: true });
+      attempts.set(key, { at: now, healthy: await refreshTimetable(routeId, date, now) });
     } catch (error) {
       attempts.set(key, { at: now, healthy: false });
       throw error;

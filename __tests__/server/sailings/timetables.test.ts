@@ -13,6 +13,17 @@ async function pollCancelledFlags(server, query) {
   return (await server.fetchSailings(query)).map(({ cancelled }) => cancelled);
 }
 
+function createTimetableFeed(terminalCombo) {
+  const listNothing = () => [];
+  return ferryApi({
+    terminalCombo,
+    vessels: listNothing,
+    space: listNothing,
+    alerts: listNothing,
+    history: listNothing,
+  });
+}
+
 describe('a sailing that the timetable omits', () => {
   const [kept, omitted] = [{ at: inMinutes(60) }, { at: inMinutes(120) }];
   let script;
@@ -46,26 +57,70 @@ describe('a sailing that the timetable omits', () => {
   });
 });
 
-test('an empty reply for one side of the triangle cancels nothing', async () => {
+describe('a side of the triangle that the operator says has no service', () => {
   const toVashon = { at: inMinutes(60), from: FAUNTLEROY, to: VASHON };
-  const script = { sailings: [toVashon, { at: inMinutes(90), from: VASHON, to: SOUTHWORTH }] };
-  const server = await startScriptedServer(script);
-  script.sailings = [toVashon];
-  await server.step(REFRESH_MIN);
+  let server;
 
-  expect(await pollCancelledFlags(server, 'route=f-v-s')).toEqual([false, false]);
+  beforeEach(async () => {
+    const script = { sailings: [toVashon, { at: inMinutes(90), from: VASHON, to: SOUTHWORTH }] };
+    server = await startScriptedServer(script);
+    script.sailings = [toVashon];
+    await server.step(REFRESH_MIN);
+  });
+
+  test('makes the timetable unhealthy while its sailings still show', async () => {
+    expect(await server.fetchDay('route=f-v-s')).toMatchObject({
+      sailings: [{ cancelled: false }, { cancelled: false }],
+      sources: { timetable: { fetchedAt: inMinutes(0), healthy: false } },
+    });
+  });
+
+  test('is cancelled by the second reply in a row', async () => {
+    expect(await pollCancelledFlags(server, 'route=f-v-s')).toEqual([false, true]);
+    expect((await server.fetchDay('route=f-v-s')).sources.timetable.healthy).toBe(true);
+  });
+});
+
+describe('a direction that has no rows while another is intact', () => {
+  /** Serves one sailing in each direction, or the `Times` that `timesByDirection` holds for it. */
+  function startServerWithTimes(timesByDirection) {
+    function createCombo(_date, from, to) {
+      const [combo] = createWireSchedule([{}], { DepartingTerminalID: from, ArrivingTerminalID: to }).TerminalCombos;
+      return { ...combo, Times: timesByDirection[`${from}>${to}`] ?? combo.Times };
+    }
+    return startScriptedServer({}, { ferries: createTimetableFeed(createCombo) });
+  }
+
+  test.each([
+    ['sea-bi', { '3>7': [] }, 2],
+    ['sea-bi', { '3>7': [{ DepartingTime: 'soon' }] }, 2],
+    ['f-v-s', { '20>22': [], '22>20': [] }, 6],
+  ])('on %s with %j is unhealthy and cancels nothing', async (routeId, faultyTimes, sailingCount) => {
+    const timesByDirection = {};
+    const server = await startServerWithTimes(timesByDirection);
+    Object.assign(timesByDirection, faultyTimes);
+    await server.step(REFRESH_MIN);
+    await server.step(REFRESH_MIN);
+
+    expect(await server.fetchDay(`route=${routeId}`)).toMatchObject({
+      sailings: Array(sailingCount).fill({ cancelled: false }),
+      sources: { timetable: { fetchedAt: inMinutes(0), healthy: false } },
+    });
+  });
+
+  test('on the first load is unhealthy, and the intact direction is served', async () => {
+    const server = await startServerWithTimes({ '3>7': [] });
+
+    expect(await server.fetchDay()).toMatchObject({
+      sailings: [{ departTerminalId: 7 }],
+      sources: { timetable: { healthy: false } },
+    });
+  });
 });
 
 test("a reply that holds another day's sailings is not served under the requested date", async () => {
   const [todayCombo] = createWireSchedule([{}]).TerminalCombos;
-  const listNothing = () => [];
-  const ferries = ferryApi({
-    terminalCombo: () => todayCombo,
-    vessels: listNothing,
-    space: listNothing,
-    alerts: listNothing,
-    history: listNothing,
-  });
+  const ferries = createTimetableFeed(() => todayCombo);
   const server = await startScriptedServer({}, { ferries });
 
   expect(await server.fetchSailings()).toHaveLength(1);

@@ -49,14 +49,24 @@ export function isBetweenDates(time: Date, from: string, to: string): boolean {
   return date >= from && date <= to;
 }
 
-function schedule(replies: FerryReplies, { date, route }: Request['params'], now: Date): unknown {
+function refuseInvalidDate(date: string, now: Date): Refused | undefined {
   const today = serviceDate(now);
   const last = shiftDate(today, POSTED_DAYS);
-  if (!isDate(date) || date < today || date > last) {
-    return new Refused(
-      `The TripDate ${american(date)} is not valid. The valid range is ${american(today)} to ${american(last)}.`,
-    );
-  }
+  if (isDate(date) && date >= today && date <= last) return undefined;
+  return new Refused(
+    `The TripDate ${american(date)} is not valid. The valid range is ${american(today)} to ${american(last)}.`,
+  );
+}
+
+function buildDirectionSchedule(replies: FerryReplies, { date, from, to }: Request['params']): unknown {
+  const combo = replies.terminalCombo(date, Number(from), Number(to));
+  if (combo) return { TerminalCombos: [combo] };
+  return new Refused(
+    `The combination of terminals ${from} and ${to} is not valid for a TripDate of ${american(date)}.`,
+  );
+}
+
+function buildRouteSchedule(replies: FerryReplies, { date, route }: Request['params']): unknown {
   const ends = ROUTE_ENDS.get(Number(route));
   const combos = ends ? [replies.terminalCombo(date, ...ends), replies.terminalCombo(date, ends[1], ends[0])] : [];
   if (!combos.some(Boolean))
@@ -77,7 +87,14 @@ export function ferryApi(replies: FerryReplies): WireFeed {
       });
     }
 
-    serve('schedule/rest/schedule/:date/:route', (now, params) => schedule(replies, params, now));
+    serve(
+      'schedule/rest/schedule/:date/:route',
+      (now, params) => refuseInvalidDate(params.date, now) ?? buildRouteSchedule(replies, params),
+    );
+    serve(
+      'schedule/rest/schedule/:date/:from/:to',
+      (now, params) => refuseInvalidDate(params.date, now) ?? buildDirectionSchedule(replies, params),
+    );
     serve('schedule/rest/alerts', replies.alerts);
     serve('terminals/rest/terminalsailingspace', replies.space);
     serve('vessels/rest/vessellocations', replies.vessels);

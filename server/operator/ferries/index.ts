@@ -13,6 +13,8 @@ import { readVessels } from './vessels';
 /** A date out of range "is not valid" too, but not "for a TripDate". */
 const NO_SERVICE = /is not valid for a TripDate/i;
 
+const isNoServiceRefusal = (error: unknown) => error instanceof OperatorRefusal && NO_SERVICE.test(error.message);
+
 function distinctByTime(rows: TimetableRow[]): TimetableRow[] {
   const keyOf = (row: TimetableRow) =>
     [row.departTerminalId, row.arriveTerminalId, row.scheduledDepart.getTime()].join();
@@ -29,7 +31,7 @@ export function createFerryFeeds(settings: OperatorSettings): FerryFeeds {
     try {
       return readTimetable(routeId, await http.ferries(`schedule/rest/schedule/${date}/${routeNumber}`));
     } catch (error) {
-      if (error instanceof OperatorRefusal && NO_SERVICE.test(error.message)) return [];
+      if (isNoServiceRefusal(error)) return [];
       throw error;
     }
   }
@@ -39,6 +41,8 @@ export function createFerryFeeds(settings: OperatorSettings): FerryFeeds {
       const sides = await Promise.all(ROUTE_NUMBERS[routeId].map((number) => schedule(routeId, number, date)));
       return distinctByTime(sides.flat());
     },
+    confirmNoService: ({ from, to }, date) =>
+      http.ferries(`schedule/rest/schedule/${date}/${from.id}/${to.id}`).then(() => false, isNoServiceRefusal),
     vessels: async () => readVessels(await http.ferries('vessels/rest/vessellocations')),
     space: async () => readSpace(await http.ferries('terminals/rest/terminalsailingspace')),
     bulletins: async () => readAlerts(await http.ferries('schedule/rest/alerts')),
