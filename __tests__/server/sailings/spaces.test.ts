@@ -61,6 +61,15 @@ test('a late sailing that drops out of the feed keeps its last count and has not
   expect(sailing).toMatchObject({ departed: false, driveUpSpacesLeft: 12, spacesUpdatedAt: inMinutes(0) });
 });
 
+test('a count that becomes hidden is served with its age, so a full boat does not turn Likely', async () => {
+  const sailing = { at: inMinutes(60), spaces: 0 };
+  const server = await startScriptedServer({ sailings: [sailing] });
+  sailing.spaces = null;
+  await server.step(8);
+
+  expect(await server.fetchSailings()).toMatchObject([{ driveUpSpacesLeft: 0, spacesUpdatedAt: inMinutes(0) }]);
+});
+
 test("the feed's cancelled flag cancels the sailing", async () => {
   const server = await startScriptedServer({ sailings: [{ at: inMinutes(30), cancelled: true }] });
 
