@@ -3,6 +3,7 @@ import { pipeline, Readable } from 'node:stream';
 import { CsvError, type Options, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 
+import { validateUtf8 } from './utf8';
 import { UsageError } from '../command';
 
 export interface CsvColumns<Column extends string> {
@@ -99,16 +100,13 @@ async function readPrefix(chunks: AsyncIterator<Uint8Array>): Promise<Buffer> {
   return Buffer.concat(prefixChunks);
 }
 
-/** The parser buffers all the records of a chunk, so `prefix`, which can be a whole file, goes in slices. */
 async function* rejoinChunks(prefix: Buffer, remainder: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < prefix.length; offset += HEADER_SEARCH_BYTES) {
-    yield prefix.subarray(offset, offset + HEADER_SEARCH_BYTES);
-  }
+  yield prefix;
   yield* remainder;
 }
 
 /**
- * Streams the rows of a delimited text file. Columns are found by header name, ignoring case, spaces and punctuation.
+ * Streams the rows of a delimited UTF-8 file. Columns are found by header name, ignoring case, spaces and punctuation.
  * Title lines above the header and blank rows are skipped. `fileName` appears only in errors.
  */
 export async function* readCsv<const Column extends string>(
@@ -116,7 +114,7 @@ export async function* readCsv<const Column extends string>(
   fileName: string,
   columns: CsvColumns<Column>,
 ): AsyncGenerator<CsvRow<Column>> {
-  const source = Readable.from(input);
+  const source = Readable.from(validateUtf8(input, fileName));
   let nextLineNumber = 1;
   try {
     const chunks = source[Symbol.asyncIterator]();

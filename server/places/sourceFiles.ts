@@ -8,6 +8,7 @@ import { unzipSync } from 'fflate';
 import { z } from 'zod';
 
 import { type CsvRow, FileLineError, readCsv } from '../imports/csv';
+import { validateUtf8 } from '../imports/utf8';
 
 /** OpenAddresses has `number` to `postcode`, GNIS has `name` to `county`, and `address` is a number and street. */
 const COLUMNS = {
@@ -62,7 +63,8 @@ function parseFeature(line: string, fileName: string, lineNumber: number): Sourc
 /** Reads the line-delimited GeoJSON that OpenAddresses publishes. */
 async function* readFeatures(input: Readable, fileName: string): AsyncGenerator<SourceRow> {
   let lineNumber = 0;
-  for await (const line of createInterface({ input, crlfDelay: Infinity })) {
+  const lines = createInterface({ input: Readable.from(validateUtf8(input, fileName)), crlfDelay: Infinity });
+  for await (const line of lines) {
     lineNumber += 1;
     if (line.trim()) yield parseFeature(line.trim(), fileName, lineNumber);
   }

@@ -33,8 +33,23 @@ describe('readCsv', () => {
     expect(await parseText(text)).toMatchObject([{ stop_id: '1', name: 'Café', zone: '' }]);
   });
 
-  it('reads UTF-16 with a byte-order mark', async () => {
-    expect(await parseText('\uFEFFstop_id\tname\r\n1\tCafé\r\n', 'utf16le')).toMatchObject([{ name: 'Café' }]);
+  it.each([
+    ['Windows-1252', 'stop_id,name\n1,Café\n', 'latin1'],
+    ['Windows-1252 in the last byte', 'stop_id,name\n1,Café', 'latin1'],
+    ['Windows-1252 beyond the header search', `stop_id,name\n${'1,A\n'.repeat(40_000)}2,Café\n`, 'latin1'],
+    ['UTF-16', '\uFEFFstop_id\tname\r\n1\tCafé\r\n', 'utf16le'],
+  ])('rejects %s with the cause and the remedy', async (_variant, text, encoding) => {
+    await expect(parseText(text, encoding)).rejects.toThrow('stops.txt: the text is not valid UTF-8. Save the file as');
+  });
+
+  it('reads characters that are split between chunks', async () => {
+    const bytes = Buffer.from('stop_id,name\n1,Café ⛴ \uFFFD\n');
+    await fc.assert(
+      fc.asyncProperty(fc.nat(bytes.length), async (offset) => {
+        const rows = await collectRows([bytes.subarray(0, offset), bytes.subarray(offset)]);
+        expect(rows).toMatchObject([{ name: 'Café ⛴ \uFFFD' }]);
+      }),
+    );
   });
 
   it('numbers lines across blank rows and quoted newlines', async () => {

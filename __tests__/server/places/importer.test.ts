@@ -107,6 +107,12 @@ describe('importPlaces', () => {
     ['a.csv', HEADER, 'a.csv: no row has a position in the region'],
     ['a.geojson', `${MAIN_STREET_FEATURE}\n{"type":"Fea`, 'a.geojson, line 2: expected one GeoJSON point feature'],
     ['a.geojson.gz', gzipSync(`${MAIN_STREET_FEATURE}\n`).subarray(0, -6), 'a.geojson.gz: cannot be read'],
+    ['a.csv', Buffer.from(`${HEADER}-122.38,47.81,1,CAFÉ ST`, 'latin1'), 'a.csv: the text is not valid UTF-8'],
+    [
+      'a.geojson',
+      Buffer.from(MAIN_STREET_FEATURE.replace('MAIN', 'CAFÉ'), 'latin1'),
+      'a.geojson: the text is not valid',
+    ],
     ['a.csv.gz', 'not gzip', 'a.csv.gz: cannot be read'],
     ['a.zip', 'not a zip archive', 'a.zip: cannot be read'],
   ])('rejects bad file %#, naming the cause', async (name, content, expectedMessage) => {
