@@ -24,6 +24,13 @@ export class FileLineError extends UsageError {
   }
 }
 
+/** A file that holds only white space or a byte-order mark. */
+export class EmptyFileError extends FileLineError {
+  constructor(fileName: string) {
+    super(fileName, 1, 'the file is empty.');
+  }
+}
+
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_BYTES = 64 * 1024;
 const HEADER_SEARCH_RECORDS = 20;
@@ -119,8 +126,10 @@ export async function* readCsv<const Column extends string>(
   try {
     const chunks = source[Symbol.asyncIterator]();
     const prefix = await readPrefix(chunks);
+    if (prefix.length < HEADER_SEARCH_BYTES && !prefix.toString().trim()) throw new EmptyFileError(fileName);
     const header = findHeader(prefix.subarray(0, HEADER_SEARCH_BYTES), columns);
-    if (!header) throw new FileLineError(fileName, 1, 'the file is empty.');
+    if (!header)
+      throw new FileLineError(fileName, 1, `no header can be read in the first ${HEADER_SEARCH_RECORDS} rows.`);
     if (header.missingColumns.length > 0) {
       const names = header.missingColumns.map((column) => `"${column}"`).join(', ');
       throw new FileLineError(fileName, header.lineNumber, `the header has no column named ${names}.`);

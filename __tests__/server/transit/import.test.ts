@@ -6,12 +6,12 @@ import { promisify } from 'node:util';
 import fc from 'fast-check';
 
 import { importTables } from '../../../dev/server/transit';
-import { formatGtfsFiles, formatGtfsTime } from '../../../dev/server/transit/gtfsFiles';
+import { formatGtfsFiles, formatGtfsTime, writeGtfsDirectory } from '../../../dev/server/transit/gtfsFiles';
 import { UsageError } from '../../../server/command';
 import { findCurrentVersion } from '../../../server/imports/dataset';
 import { ignoreProgress } from '../../../server/imports/progress';
 import { parseFeedSources } from '../../../server/transit/arguments';
-import { openZip } from '../../../server/transit/gtfs/archive';
+import { openLocalArchive, openZip } from '../../../server/transit/gtfs/archive';
 import { compileFeed } from '../../../server/transit/gtfs/compile';
 import { parseTime } from '../../../server/transit/gtfs/fields';
 import { getDatasetDirectory } from '../../../server/transit/timetable';
@@ -41,8 +41,20 @@ describe('variants of a feed', () => {
       'empty optional files',
       { ...FILES, 'frequencies.txt': '', 'calendar_dates.txt': 'service_id,date,exception_type' },
     ],
+    ['optional files of one newline', { ...FILES, 'frequencies.txt': '\n', 'calendar_dates.txt': '\r\n' }],
+    [
+      'optional files of a byte-order mark',
+      { ...FILES, 'frequencies.txt': '\ufeff', 'calendar_dates.txt': '\ufeff\n' },
+    ],
   ])('%s give the same feed', async (_name, files) => {
     expect(await compileFiles(files)).toEqual(await compileFiles(FILES));
+  });
+
+  test('a feed nested in a directory gives the same feed', async () => {
+    const directory = createTemporaryDirectory();
+    await writeGtfsDirectory(join(directory, 'gtfs'), createFeed(TRIPS));
+
+    expect(await compileFeed(await openLocalArchive(directory), ignoreProgress)).toEqual(await compileFiles(FILES));
   });
 
   test('rows in any order give the same options', async () => {
@@ -106,6 +118,15 @@ describe('an invalid feed', () => {
       await expect(compileFiles(files)).rejects.toThrow(`feed.zip: ${name} is missing`);
     },
   );
+
+  test('a blank required file is named', async () => {
+    await expect(compileFiles({ ...FILES, 'stops.txt': '\n' })).rejects.toThrow('stops.txt, line 1: the file is empty');
+  });
+
+  test('an optional file with an unreadable header is not taken for empty', async () => {
+    const files = { ...FILES, 'calendar_dates.txt': '"service_id,date,exception_type\ndaily,20270112,2\n' };
+    await expect(compileFiles(files)).rejects.toThrow('calendar_dates.txt, line 1: no header');
+  });
 
   test('a truncated zip is refused', () => {
     expect(() => openZip('feed.zip', createZip(FILES).slice(0, 300))).toThrow('feed.zip: not a readable zip file');

@@ -6,7 +6,7 @@ import { type UnzipFileFilter, unzipSync } from 'fflate';
 
 import { FieldError } from './fields';
 import { UsageError } from '../../command';
-import { type CsvColumns, type CsvRow, FileLineError, readCsv } from '../../imports/csv';
+import { type CsvColumns, type CsvRow, EmptyFileError, FileLineError, readCsv } from '../../imports/csv';
 
 const MAX_TABLE_BYTES = 2 ** 30;
 
@@ -60,7 +60,7 @@ export function openZip(label: string, bytes: Uint8Array): Archive {
 export async function openLocalArchive(path: string): Promise<Archive> {
   if (!(await stat(path)).isDirectory()) return openZip(path, await readFile(path));
   const files: Archive['files'] = new Map();
-  for (const [name, entry] of locateTables(path, await readdir(path))) {
+  for (const [name, entry] of locateTables(path, await readdir(path, { recursive: true }))) {
     const file = join(path, entry);
     if ((await stat(file)).size > 0) files.set(name, () => createReadStream(file));
   }
@@ -88,3 +88,13 @@ export async function readTable<const Column extends string>(
     }
   }
 }
+
+/** Like `readTable`, but an absent or empty file has no rows. */
+export const readOptionalTable: typeof readTable = async (archive, fileName, columns, handleRow) => {
+  if (!archive.files.has(fileName)) return;
+  try {
+    await readTable(archive, fileName, columns, handleRow);
+  } catch (error) {
+    if (!(error instanceof EmptyFileError)) throw error;
+  }
+};

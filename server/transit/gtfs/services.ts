@@ -1,6 +1,6 @@
 import { UsageError } from '../../command';
 import type { Service } from '../timetable';
-import { type Archive, readTable } from './archive';
+import { type Archive, readOptionalTable } from './archive';
 import { addRecord, parseDate, parseInteger } from './fields';
 
 const WEEKDAY_COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
@@ -10,23 +10,24 @@ const SERVICE_ADDED = 1;
 export async function readServices(archive: Archive): Promise<Map<string, Service>> {
   const services = new Map<string, Service>();
 
-  if (archive.files.has('calendar.txt')) {
-    const required = ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'] as const;
-    await readTable(archive, 'calendar.txt', { required }, (row) => {
-      const weekdays = WEEKDAY_COLUMNS.flatMap((column, day) => (parseInteger(row, column, { max: 1 }) ? [day] : []));
-      const weekly = { weekdays, startDate: parseDate(row, 'start_date'), endDate: parseDate(row, 'end_date') };
-      addRecord(row, 'service_id', services, { weekly, exceptions: new Map() });
-    });
-  }
+  const required = ['service_id', ...WEEKDAY_COLUMNS, 'start_date', 'end_date'] as const;
+  await readOptionalTable(archive, 'calendar.txt', { required }, (row) => {
+    const weekdays = WEEKDAY_COLUMNS.flatMap((column, day) => (parseInteger(row, column, { max: 1 }) ? [day] : []));
+    const weekly = { weekdays, startDate: parseDate(row, 'start_date'), endDate: parseDate(row, 'end_date') };
+    addRecord(row, 'service_id', services, { weekly, exceptions: new Map() });
+  });
 
-  if (archive.files.has('calendar_dates.txt')) {
-    await readTable(archive, 'calendar_dates.txt', { required: ['service_id', 'date', 'exception_type'] }, (row) => {
+  await readOptionalTable(
+    archive,
+    'calendar_dates.txt',
+    { required: ['service_id', 'date', 'exception_type'] },
+    (row) => {
       const service = services.get(row.service_id) ?? { weekly: null, exceptions: new Map() };
       const exceptionType = parseInteger(row, 'exception_type', { min: 1, max: 2 });
       service.exceptions.set(parseDate(row, 'date'), exceptionType === SERVICE_ADDED);
       services.set(row.service_id, service);
-    });
-  }
+    },
+  );
 
   if (services.size === 0) {
     throw new UsageError(`${archive.label}: neither calendar.txt nor calendar_dates.txt defines a service.`);

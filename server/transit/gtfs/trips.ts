@@ -1,6 +1,6 @@
 import type { StopTime } from '../stopTimes';
 import type { Route, Service } from '../timetable';
-import { type Archive, readTable } from './archive';
+import { type Archive, readOptionalTable, readTable } from './archive';
 import { addRecord, createFieldError, normalizeName, parseInteger, parseTime, resolveReference } from './fields';
 
 const MIN_HEADWAY_SEC = 10;
@@ -55,12 +55,11 @@ export async function readTrips(
 
 /** Fills in `frequencies` of each of `trips`. */
 export async function readFrequencies(archive: Archive, trips: ParsedTrips): Promise<void> {
-  if (!archive.files.has('frequencies.txt')) return;
   const columns = {
     required: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
     optional: ['exact_times'],
   } as const;
-  await readTable(archive, 'frequencies.txt', columns, (row) => {
+  await readOptionalTable(archive, 'frequencies.txt', columns, (row) => {
     const [startSec, endSec] = [parseTime(row, 'start_time'), parseTime(row, 'end_time')];
     if (endSec < startSec) throw createFieldError(row, 'end_time', 'is before start_time');
     resolveReference(row, 'trip_id', trips, 'trips.txt')?.frequencies.push({
