@@ -18,17 +18,15 @@ import { MISSING_COUNT_LIMIT } from './timetables';
 import type { VesselReport } from '../operator/feeds';
 import { serviceDate } from '../pacific';
 
+export type TrackedEntry = TimetableEntry & TrackedSailing;
+
 /** The service dates that vessels can be operating: the current one and, around 03:00, the adjacent one. */
 export function listActiveDates(now: Date): string[] {
   return [...new Set([-MAX_DELAY_MIN, MAX_DELAY_MIN].map((minutes) => serviceDate(addMinutes(now, minutes))))];
 }
 
 /** One day's timetable entries, joined with their cancellations and departure states. */
-export function listTrackedSailings(
-  state: BoardState,
-  routeId: RouteId,
-  date: string,
-): (TimetableEntry & TrackedSailing)[] {
+export function listTrackedSailings(state: BoardState, routeId: RouteId, date: string): TrackedEntry[] {
   const effects = listRouteEffects(state, routeId);
   const entries = state.timetables.get(getDayKey(routeId, date))?.entries ?? [];
   const sailings = entries.map((entry) => {

@@ -11,7 +11,7 @@ import {
 } from '@dockward/core';
 
 import { listRouteEffects } from './bulletins';
-import { listActiveDates, listTrackedSailings } from './departures';
+import { listActiveDates, type TrackedEntry } from './departures';
 import { buildSamples, buildSpaceFields, explainUnlisted } from './spaces';
 import type { BoardState } from './state';
 import { pacificIso, serviceDate } from '../pacific';
@@ -31,12 +31,18 @@ function buildDelay(
 }
 
 /** The API rows of one route and service date, without forecasts. */
-export function buildSailingRows(state: BoardState, routeId: RouteId, date: string, now: Date): Sailing[] {
+export function buildSailingRows(
+  state: BoardState,
+  getTrackedSailings: (routeId: RouteId, date: string) => TrackedEntry[],
+  routeId: RouteId,
+  date: string,
+  now: Date,
+): Sailing[] {
   const effects = listRouteEffects(state, routeId);
-  const activeSailings = listActiveDates(now).flatMap((activeDate) => listTrackedSailings(state, routeId, activeDate));
+  const activeSailings = listActiveDates(now).flatMap((activeDate) => getTrackedSailings(routeId, activeDate));
   const isFutureDay = date > serviceDate(now);
 
-  return listTrackedSailings(state, routeId, date).map((sailing) => {
+  return getTrackedSailings(routeId, date).map((sailing) => {
     const { id, departTerminalId, cancelled } = sailing;
     const { vessel, leftDock } = sailing.state;
     const announcedDelay = findBulletinDelay(sailing, activeSailings, effects);

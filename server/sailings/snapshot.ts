@@ -1,7 +1,7 @@
 import type { RouteId, Sailing, SailingsReply, SourceStatus, Vessel, VesselsReply } from '@dockward/core';
 
 import { buildBulletins } from './bulletins';
-import { listActiveDates } from './departures';
+import { listActiveDates, listTrackedSailings } from './departures';
 import { buildSailingRows } from './sailingRows';
 import { type BoardState, getDayKey } from './state';
 import { buildVesselRow } from './vesselRows';
@@ -44,7 +44,10 @@ export function createSnapshot(
 ): Snapshot {
   const { getTimetableStatus, ...liveStatuses } = statuses;
   const asOf = pacificIso(now);
-  const getSailingRows = memoizeByDay((routeId, date) => buildSailingRows(state, routeId, date, now));
+  const getTrackedSailings = memoizeByDay((routeId, date) => listTrackedSailings(state, routeId, date));
+  const getSailingRows = memoizeByDay((routeId, date) =>
+    buildSailingRows(state, getTrackedSailings, routeId, date, now),
+  );
 
   function buildVesselsReply(): VesselsReply {
     const activeDates = listActiveDates(now);

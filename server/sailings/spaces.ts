@@ -1,7 +1,6 @@
 import {
-  FILL_WINDOW_MIN,
+  filterFillWindow,
   makeSailingId,
-  minutesBetween,
   recordSpaceReading,
   type Sailing,
   type SpaceGap,
@@ -55,9 +54,6 @@ export function buildSpaceFields(series: SpaceSeries | undefined, unlistedGap: S
 
 /** Only the samples that the fill rate reads, to keep replies small. */
 export function buildSamples(sailingId: string, series: SpaceSeries | undefined): SpaceSample[] {
-  const newest = series?.samples.at(-1);
-  if (!series?.counting || !newest) return [];
-  return series.samples
-    .filter(({ at }) => minutesBetween(at, newest.at) <= FILL_WINDOW_MIN)
-    .map(({ at, spacesLeft }) => ({ sailingId, at: pacificIso(at), spacesLeft }));
+  if (!series?.counting) return [];
+  return filterFillWindow(series.samples).map(({ at, spacesLeft }) => ({ sailingId, at: pacificIso(at), spacesLeft }));
 }

@@ -2,7 +2,7 @@ import type { Sailing, SpaceSample } from '../model/sailings';
 import { type Instant, minutesBetween } from '../time';
 
 export const SAMPLE_RETENTION_MIN = 180;
-export const FILL_WINDOW_MIN = 60;
+const FILL_WINDOW_MIN = 60;
 const MIN_SAMPLE_SPAN_MIN = 2;
 
 /** A sailing's count, and how it is moving. */
@@ -16,25 +16,25 @@ export interface Deck {
 export type FillTrend = 'steady' | 'filling' | 'fillingFast';
 
 /** The window ends at the newest sample, not at now, so that a feed going quiet cannot flatten the slope. */
-function recentSamples(samples: readonly SpaceSample[]): { minute: number; spaces: number }[] {
+export function filterFillWindow<Sample extends { at: Instant }>(samples: readonly Sample[]): Sample[] {
   const newest = samples.at(-1);
   if (!newest) return [];
-  return samples
-    .map(({ at, spacesLeft }) => ({ minute: minutesBetween(newest.at, at), spaces: spacesLeft }))
-    .filter(({ minute }) => minute >= -FILL_WINDOW_MIN);
+  return samples.slice(samples.findIndex(({ at }) => minutesBetween(at, newest.at) <= FILL_WINDOW_MIN));
 }
 
 /** The negated least-squares slope of the last hour's samples, never below 0. */
 export function fillRate(samples: readonly SpaceSample[]): number | null {
-  const points = recentSamples(samples);
-  const [oldest] = points;
-  if (!oldest || -oldest.minute < MIN_SAMPLE_SPAN_MIN) return null;
+  const recentSamples = filterFillWindow(samples);
+  const [oldest] = recentSamples;
+  if (!oldest) return null;
+  const points = recentSamples.map(({ at, spacesLeft }) => ({ minute: minutesBetween(oldest.at, at), spacesLeft }));
+  if (points.every(({ minute }) => minute < MIN_SAMPLE_SPAN_MIN)) return null;
 
   const middle = points.reduce((sum, { minute }) => sum + minute, 0) / points.length;
   let taken = 0;
   let spread = 0;
-  for (const { minute, spaces } of points) {
-    taken += (minute - middle) * (oldest.spaces - spaces);
+  for (const { minute, spacesLeft } of points) {
+    taken += (minute - middle) * (oldest.spacesLeft - spacesLeft);
     spread += (minute - middle) ** 2;
   }
   return Math.max(0, taken / spread);
