@@ -1,4 +1,4 @@
-import { LeadMin, Reminder } from '@dockward/core';
+import { IsoTime, LeadMin, Reminder, TripObstacle } from '@dockward/core';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -9,7 +9,13 @@ import type { ApiErrorCode } from '../services/apiClient';
 const ArmDefaults = z.object({ leadMin: LeadMin, placeId: z.string().nullable() });
 type ArmDefaults = z.infer<typeof ArmDefaults>;
 
-const MirroredNotice = z.object({ reminderId: z.string(), fireAtMs: z.number() });
+const MirroredNotice = z.object({
+  reminderId: z.string(),
+  fireAtMs: z.number(),
+  /** `leaveBy` and `obstacle` are what the notification's text reports. */
+  leaveBy: IsoTime,
+  obstacle: TripObstacle.nullable(),
+});
 export type MirroredNotice = z.infer<typeof MirroredNotice>;
 
 interface RemindersState {

@@ -1,5 +1,7 @@
 import { epochMs, getDepartureTime, type Notice, type Reminder } from '@dockward/core';
+import { shallow } from 'zustand/shallow';
 
+import { createCorrection } from './correction';
 import { createSerialQueue } from '../../lib/serialQueue';
 import type { Services } from '../../services/services';
 import { type MirroredNotice, useRemindersStore, useReminderSyncStore } from '../../store/reminders';
@@ -52,7 +54,8 @@ async function submitNotice(
   { reminder, notice }: ActiveNotice,
 ): Promise<void> {
   const nowMs = clock.now().getTime();
-  const previousFireAtMs = useRemindersStore.getState().mirroredNotices[notice.id]?.fireAtMs ?? Infinity;
+  const previousEntry = useRemindersStore.getState().mirroredNotices[notice.id];
+  const previousFireAtMs = previousEntry?.fireAtMs ?? Infinity;
   const isOverdue =
     previousFireAtMs < nowMs - OVERDUE_AFTER_MS && (await notifications.listScheduledIds()).includes(notice.id);
   if (previousFireAtMs <= nowMs + DUE_MARGIN_MS && !isOverdue) return;
@@ -67,8 +70,23 @@ async function submitNotice(
     // only if that is allowed at the time it is set.
     await notifications.scheduleNotification(notification, new Date(notice.dueAt));
   }
-  const fireAtMs = isDue ? nowMs : epochMs(notice.dueAt);
-  if (fireAtMs !== previousFireAtMs) setMirroredNotice(notice.id, { reminderId: reminder.id, fireAtMs });
+  const entry = {
+    reminderId: reminder.id,
+    fireAtMs: isDue ? nowMs : epochMs(notice.dueAt),
+    leaveBy: notice.status === 'issued' ? reminder.lastLeaveBy : reminder.leaveBy,
+    obstacle: reminder.obstacle,
+  };
+  if (!shallow(entry, previousEntry)) setMirroredNotice(notice.id, entry);
+}
+
+async function presentCorrection({ notifications, clock }: MirrorServices, reminder: Reminder): Promise<void> {
+  const now = clock.now();
+  const correction = createCorrection(reminder, useRemindersStore.getState().mirroredNotices, now);
+  if (!correction) return;
+
+  await notifications.presentNotification(correction);
+  const { id: reminderId, leaveBy, obstacle } = reminder;
+  setMirroredNotice(correction.id, { reminderId, fireAtMs: now.getTime(), leaveBy, obstacle });
 }
 
 /**
@@ -86,6 +104,9 @@ export function updateMirror(services: MirrorServices): Promise<void> {
       if (!isActive) await removeNotice(services, noticeId, entry).catch(recordError);
     }
     for (const activeNotice of activeNotices) await submitNotice(services, activeNotice).catch(recordError);
+    for (const reminder of useRemindersStore.getState().reminders) {
+      await presentCorrection(services, reminder).catch(recordError);
+    }
     useReminderSyncStore.setState({ hasScheduleError });
   });
 }

@@ -22,9 +22,10 @@ export function getSailingKey({ sailingId }: Reminder): SailingKey {
   return key;
 }
 
-/** Whether "Time to leave" has been issued. */
+/** Whether the latest "Time to leave" has been issued. A change of trip can add an upcoming one after an issued one. */
 export function hasAlerted({ notices }: Pick<Reminder, 'notices'>): boolean {
-  return notices.some(({ kind, status }) => kind === 'timeToLeave' && status !== 'upcoming');
+  const latestNotice = notices.filter(({ kind }) => kind === 'timeToLeave').at(-1);
+  return latestNotice !== undefined && latestNotice.status !== 'upcoming';
 }
 
 /**

@@ -33,6 +33,11 @@ export const reminders = {
     alerted: '“Time to leave” has been sent. It is sent only once.',
     farSide: 'This start point is across the water from the terminal.',
   },
+  correction: {
+    title: 'Window changed',
+    leaveBy: 'leave by %{time} (was %{previousTime})',
+    leaveNow: 'leave now (was %{previousTime})',
+  },
   start: {
     title: 'Leaving from',
     position: 'Current location',

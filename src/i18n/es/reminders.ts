@@ -35,6 +35,11 @@ export const reminders: typeof english = {
     alerted: 'Ya se envió “Hora de salir”. Solo se envía una vez.',
     farSide: 'Este punto de partida está al otro lado del agua.',
   },
+  correction: {
+    title: 'Cambió tu hora de salir',
+    leaveBy: 'nueva hora de salir, %{time} (antes %{previousTime})',
+    leaveNow: 'sal ahora (antes %{previousTime})',
+  },
   start: {
     title: 'Sales desde',
     position: 'Ubicación actual',
