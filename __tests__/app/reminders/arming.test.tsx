@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AndroidImportance, mockSystem } from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 
 import {
   armSailing,
+  createNotice,
   createPushChannel,
+  createReminder,
   getScheduledMinutes,
   OFFICE,
   openSailing,
@@ -14,6 +16,7 @@ import {
   TOMORROW_SAILING,
 } from './harness';
 import { POULSBO } from '../../../dev/fixtures/places';
+import { aSailing, counted } from '../../../dev/fixtures/rows';
 import { ApiError } from '../../../src/services/apiClient';
 import { createDeviceNotifications } from '../../../src/services/deviceNotifications';
 import { press } from '../../support/app';
@@ -111,5 +114,40 @@ describe('arming', () => {
     expect(await createDeviceNotifications('name').requestPermission()).toBe(
       Platform.OS === 'android' ? 'denied' : 'granted',
     );
+  });
+});
+
+describe('the alert preview', () => {
+  const sentNotice = createNotice('timeToLeave', 'issued', 0);
+
+  async function openEditSheet(notices) {
+    await renderReminderApp({ reminders: [createReminder({ notices })], stored: { places: { places: [OFFICE] } } });
+    await openSailing();
+    await press(/^Armed/);
+  }
+
+  test('after the alert, promises another only for a different trip', async () => {
+    await openEditSheet([sentNotice]);
+    expect(screen.getByText(/has been sent/)).toBeOnTheScreen();
+
+    await press('Office', 'radio');
+
+    expect(screen.getByText('Alert at 1:05 PM, to leave by 1:10 PM.')).toBeOnTheScreen();
+  });
+
+  test('shows a second "Time to leave" that is still owed', async () => {
+    await openEditSheet([sentNotice, { ...createNotice('timeToLeave', 'upcoming', 65), id: 'r1:timeToLeave:2' }]);
+
+    expect(screen.getByText('Alert at 1:05 PM, to leave by 1:10 PM.')).toBeOnTheScreen();
+  });
+
+  test('shows Leave early when it is too late for its own alert', async () => {
+    const fillingSailing = counted(aSailing(), 40, 1);
+    await renderReminderApp({ sailings: [fillingSailing] });
+    await openSailing(fillingSailing.id);
+
+    await press('Arm reminder');
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Leave early: now')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,6 @@
-import { planTrip, type Point, type Reminder, type TransitOption, type TravelMode } from '@dockward/core';
+import { planTrip, type Point, type TransitOption, type TravelMode } from '@dockward/core';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { hasAlerted } from './reminderFields';
 import { createTravelRequest } from '../../hooks/travelRequest';
 import { useFeed } from '../../hooks/useFeed';
 import { useI18n } from '../../hooks/useI18n';
@@ -14,10 +13,14 @@ import { travelStore } from '../../store/travel';
 import { Column } from '../../ui/Column';
 import { InlineNote } from '../../ui/InlineNote';
 import { Text } from '../../ui/Text';
+import { formatLeaveEarly } from '../odds/planText';
 
 interface Props {
   sailingId: string;
-  reminder?: Reminder;
+  /** True if "Time to leave" has been issued for this reminder. */
+  isAlertSent: boolean;
+  /** True if the mode or the start point differs from the reminder's. */
+  isNewTrip: boolean;
   mode: TravelMode;
   origin: Point;
   transitOption?: TransitOption;
@@ -25,8 +28,9 @@ interface Props {
 }
 
 /** When the alerts will fire for the form's values. `origin` may differ from the app's current start point. */
-export function AlertPreview({ sailingId, reminder, mode, origin, transitOption, leadMin }: Props) {
-  const { t, formatTime } = useI18n();
+export function AlertPreview({ sailingId, isAlertSent, isNewTrip, mode, origin, transitOption, leadMin }: Props) {
+  const i18n = useI18n();
+  const { t, formatTime } = i18n;
   const { feeds } = useServices();
   const now = useNow();
   const today = useServiceDate(now);
@@ -36,24 +40,27 @@ export function AlertPreview({ sailingId, reminder, mode, origin, transitOption,
   const travel = resolveTravel(useFeed(travelStore, request, PREDICTION_REFRESH_MS).data, transitOption);
   const plan = sailing && planTrip({ sailing, mode, travel, bufferMin }, now);
 
-  if (reminder && hasAlerted(reminder)) return <Text color="muted">{t('reminders.preview.alerted')}</Text>;
+  const sentText = <Text color="muted">{t('reminders.preview.alerted')}</Text>;
+  if (isAlertSent && !isNewTrip) return sentText;
   if (plan?.state === 'noRoute') return <InlineNote tone="warning" label={t(`common.errors.${plan.code}`)} />;
   if (plan?.state === 'noConnection') return <InlineNote tone="warning" label={t('common.errors.no_connection')} />;
   if (plan?.state !== 'planned') return <Text color="muted">{t('reminders.preview.unknown')}</Text>;
 
   const alertAt = subMinutes(plan.leaveBy, leadMin);
-  const earlyAlertAt = plan.leaveEarly && subMinutes(plan.leaveEarly.at, leadMin);
+  // The server issues another "Time to leave" for a new trip only if its time is still ahead.
+  if (isAlertSent && alertAt <= now) return sentText;
+
+  function formatEarlyAlert(leaveAt: Date): string {
+    const earlyAlertAt = subMinutes(leaveAt, leadMin);
+    if (earlyAlertAt <= now) return formatLeaveEarly(i18n, leaveAt, now);
+    return t('reminders.preview.early', { time: formatTime(earlyAlertAt) });
+  }
+
   const times = { time: formatTime(alertAt), leaveBy: formatTime(plan.leaveBy) };
   return (
     <Column gap="xs">
       <Text>{t(alertAt > now ? 'reminders.preview.at' : 'reminders.preview.now', times)}</Text>
-      {earlyAlertAt && earlyAlertAt > now && (
-        <InlineNote
-          tone="warning"
-          icon="alarm"
-          label={t('reminders.preview.early', { time: formatTime(earlyAlertAt) })}
-        />
-      )}
+      {plan.leaveEarly && <InlineNote tone="warning" icon="alarm" label={formatEarlyAlert(plan.leaveEarly.at)} />}
       {travel.kind === 'drive' && travel.drive.farSide && (
         <InlineNote tone="warning" label={t('reminders.preview.farSide')} />
       )}

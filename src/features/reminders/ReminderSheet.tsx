@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { AlertPreview } from './AlertPreview';
 import { ExactAlarmBanner } from './ExactAlarmBanner';
 import { PermissionBanner } from './PermissionBanner';
+import { hasAlerted } from './reminderFields';
 import { type ReminderFormOptions, useReminderForm } from './useReminderForm';
 import { useI18n } from '../../hooks/useI18n';
 import { useRemindersStore } from '../../store/reminders';
@@ -28,7 +29,8 @@ export function ReminderSheet({ title, onClose, onSaved, children, ...options }:
   const form = useReminderForm(options);
   const hasOpenedExactAlarmSettings = useRemindersStore((state) => state.hasOpenedExactAlarmSettings);
   const { start, failure } = form;
-  const isEditing = options.reminder !== undefined;
+  const { reminder } = options;
+  const isEditing = reminder !== undefined;
 
   async function submitAndClose() {
     if (!(await form.submitForm())) return;
@@ -48,7 +50,8 @@ export function ReminderSheet({ title, onClose, onSaved, children, ...options }:
         {start && (
           <AlertPreview
             sailingId={options.sailingId}
-            reminder={options.reminder}
+            isAlertSent={isEditing && hasAlerted(reminder)}
+            isNewTrip={form.mode !== reminder?.mode || start.placeId !== reminder.placeId}
             mode={form.mode}
             origin={start.origin}
             transitOption={form.transitOption}
