@@ -21,7 +21,7 @@ import { useTravelMode } from './useTravelMode';
 import { useServices } from '../services/services';
 import { useSettingsStore } from '../store/settings';
 import { type TravelReply, travelStore } from '../store/travel';
-import { getConnectionKey, getPredictionKey, useTripStore } from '../store/trip';
+import { findConnection, getPredictionKey, useTripStore } from '../store/trip';
 
 /** A stored prediction is used as a fallback only within this distance of its origin, in metres. */
 const PREDICTION_REUSE_DISTANCE_M = 1_500;
@@ -76,7 +76,7 @@ export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): Pl
     const feed = travelFeeds[index] as Feed<TravelReply>;
     const fallback = fallbacks[index];
     const travel: Travel = origin
-      ? resolveTravel(feed.data, connections[getConnectionKey(sailing.id, origin)], fallback)
+      ? resolveTravel(feed.data, findConnection(connections, sailing.id, origin), fallback)
       : { kind: 'needsStart' };
     const plan = planTrip({ sailing, mode, bufferMin, travel }, now);
     const countedAt = plan.state === 'planned' ? plan.deck?.countedAt : null;

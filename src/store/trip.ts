@@ -1,16 +1,20 @@
-import { type Point, Prediction, TransitOption, type TravelMode } from '@dockward/core';
+import { metresBetween, Point, Prediction, TransitOption, type TravelMode } from '@dockward/core';
 import { z } from 'zod';
 
+import { ORIGIN_UPDATE_DISTANCE_M } from './location';
 import { createPersistedStore } from './persisted';
 import { setBoundedEntry } from '../lib/boundedRecord';
 
 const MAX_ENTRIES = 40;
 
+const SelectedConnection = z.object({ origin: Point, option: TransitOption });
+type SelectedConnections = Record<string, z.infer<typeof SelectedConnection>>;
+
 interface TripState {
   /** The mode selected since launch, or null to use the default from settings. */
   mode: TravelMode | null;
-  /** Selected transit options, keyed by `getConnectionKey`. */
-  connections: Record<string, TransitOption>;
+  /** Selected transit options and the origin of each, keyed by sailing id. */
+  connections: SelectedConnections;
   /** The last prediction shown for each sailing, keyed by `getPredictionKey`. */
   predictions: Record<string, Prediction>;
 }
@@ -19,11 +23,17 @@ export const useTripStore = createPersistedStore<TripState>(
   'trip',
   'cache',
   { mode: null, connections: {}, predictions: {} },
-  { connections: z.record(z.string(), TransitOption), predictions: z.record(z.string(), Prediction) },
+  { connections: z.record(z.string(), SelectedConnection), predictions: z.record(z.string(), Prediction) },
 );
 
-export function getConnectionKey(sailingId: string, { lat, lon }: Point): string {
-  return `${sailingId}|${lat},${lon}`;
+/** The option selected for `sailingId`, if it was selected within `ORIGIN_UPDATE_DISTANCE_M` of `origin`. */
+export function findConnection(
+  connections: SelectedConnections,
+  sailingId: string,
+  origin: Point,
+): TransitOption | undefined {
+  const selected = connections[sailingId];
+  return selected && metresBetween(selected.origin, origin) <= ORIGIN_UPDATE_DISTANCE_M ? selected.option : undefined;
 }
 
 export function getPredictionKey(sailingId: string, mode: TravelMode): string {
@@ -35,8 +45,9 @@ export function setTravelMode(mode: TravelMode | null): void {
 }
 
 export function selectConnection(sailingId: string, origin: Point, option: TransitOption): void {
-  const key = getConnectionKey(sailingId, origin);
-  useTripStore.setState(({ connections }) => ({ connections: setBoundedEntry(connections, key, option, MAX_ENTRIES) }));
+  useTripStore.setState(({ connections }) => ({
+    connections: setBoundedEntry(connections, sailingId, { origin, option }, MAX_ENTRIES),
+  }));
 }
 
 export function savePrediction(prediction: Prediction): void {

@@ -7,7 +7,7 @@ import type { Services } from '../../services/services';
 import { ORIGIN_UPDATE_DISTANCE_M, useLocationStore } from '../../store/location';
 import { useRemindersStore } from '../../store/reminders';
 import { useSettingsStore } from '../../store/settings';
-import { getConnectionKey, useTripStore } from '../../store/trip';
+import { findConnection, useTripStore } from '../../store/trip';
 
 type TextSettings = Pick<I18n, 'language' | 'hour12'>;
 
@@ -30,7 +30,7 @@ function createPatch(reminder: Reminder, { language, hour12 }: TextSettings): Re
   }
 
   const { bufferMin } = useSettingsStore.getState();
-  const option = useTripStore.getState().connections[getConnectionKey(reminder.sailingId, movedOrigin ?? storedOrigin)];
+  const option = findConnection(useTripStore.getState().connections, reminder.sailingId, movedOrigin ?? storedOrigin);
   if (reminder.mode === 'drive' && bufferMin !== reminder.bufferMin) patch.bufferMin = bufferMin;
   if (reminder.mode === 'transit' && option && option.id !== reminder.transitOptionId) patch.transitOption = option;
   if (language !== reminder.language) patch.language = language;

@@ -10,7 +10,7 @@ import { useServices } from '../../services/services';
 import { saveArmDefaults, useRemindersStore, useReminderSyncStore } from '../../store/reminders';
 import { useSettingsStore } from '../../store/settings';
 import { showToast } from '../../store/toast';
-import { getConnectionKey, useTripStore } from '../../store/trip';
+import { findConnection, useTripStore } from '../../store/trip';
 
 export interface ReminderFormOptions {
   sailingId: string;
@@ -35,7 +35,7 @@ export function useReminderForm({ sailingId, direction, initialMode, reminder }:
 
   const start = startOptions.find(({ value }) => value === startValue) ?? defaultOption;
   const transitOption = useTripStore(({ connections }) =>
-    start && mode === 'transit' ? connections[getConnectionKey(sailingId, start.origin)] : undefined,
+    start && mode === 'transit' ? findConnection(connections, sailingId, start.origin) : undefined,
   );
 
   async function sendForm({ placeId, origin }: StartOption): Promise<'saved' | 'armed' | 'denied'> {
