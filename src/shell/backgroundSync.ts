@@ -1,11 +1,13 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
+import { sendTransitChoices } from '../features/reminders/riderChanges';
 import { syncReminders } from '../features/reminders/sync';
 import type { Services } from '../services/services';
 import { useInstallStore } from '../store/install';
 import { hydrateStores } from '../store/persisted';
 import { useRemindersStore, useReminderSyncStore } from '../store/reminders';
+import { useTripStore } from '../store/trip';
 
 const TASK_NAME = 'reminder-sync';
 
@@ -26,10 +28,12 @@ async function setTaskRegistered(shouldRegister: boolean): Promise<void> {
  */
 export function defineBackgroundSync(services: Services): void {
   TaskManager.defineTask(TASK_NAME, async () => {
-    if (!useInstallStore.persist.hasHydrated() || !useRemindersStore.persist.hasHydrated()) await hydrateStores();
+    const requiredStores = [useInstallStore, useRemindersStore, useTripStore];
+    if (!requiredStores.every(({ persist }) => persist.hasHydrated())) await hydrateStores();
     await syncReminders(services);
+    const areChoicesSent = await sendTransitChoices(services);
     const { errorCode, hasScheduleError } = useReminderSyncStore.getState();
-    return errorCode || hasScheduleError
+    return errorCode || hasScheduleError || !areChoicesSent
       ? BackgroundTask.BackgroundTaskResult.Failed
       : BackgroundTask.BackgroundTaskResult.Success;
   });
@@ -37,8 +41,9 @@ export function defineBackgroundSync(services: Services): void {
   let isRegistered: boolean | undefined;
   useRemindersStore.subscribe(({ reminders, pendingDeleteIds }) => {
     // The server erases a reminder's origin once the reminder can no longer change.
-    const hasOpenMirror = reminders.some(({ pushToken, originLat }) => pushToken === null && originLat !== null);
-    const shouldRegister = hasOpenMirror || pendingDeleteIds.length > 0;
+    const openReminders = reminders.filter(({ originLat }) => originLat !== null);
+    const needsSync = openReminders.some(({ pushToken, mode }) => pushToken === null || mode === 'transit');
+    const shouldRegister = needsSync || pendingDeleteIds.length > 0;
     if (shouldRegister === isRegistered) return;
     isRegistered = shouldRegister;
     // After a failure, the next store update retries.

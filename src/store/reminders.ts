@@ -51,14 +51,32 @@ export const useRemindersStore = createPersistedStore<RemindersState>(
   },
 );
 
+/** A change that affects a reminder's leave-by and that the server has not accepted. */
+export interface UpdateFailure {
+  field: 'origin' | 'transitOption' | 'bufferMin';
+  errorCode: ApiErrorCode;
+}
+
 interface SyncStatus {
   isLoading: boolean;
   errorCode?: ApiErrorCode;
   /** True if the operating system rejected a notification in the latest mirror update. */
   hasScheduleError: boolean;
+  /** Keyed by reminder id. */
+  updateFailures: Record<string, UpdateFailure>;
 }
 
-export const useReminderSyncStore = create<SyncStatus>(() => ({ isLoading: false, hasScheduleError: false }));
+export const useReminderSyncStore = create<SyncStatus>(() => ({
+  isLoading: false,
+  hasScheduleError: false,
+  updateFailures: {},
+}));
+
+export function setUpdateFailure(reminderId: string, failure: UpdateFailure | null): void {
+  useReminderSyncStore.setState(({ updateFailures: { [reminderId]: _previous, ...others } }) => ({
+    updateFailures: failure ? { ...others, [reminderId]: failure } : others,
+  }));
+}
 
 export function saveArmDefaults(directionId: string, defaults: ArmDefaults): void {
   useRemindersStore.setState(({ defaultsByDirection }) => ({

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { EditReminderSheet } from './EditReminderSheet';
 import { ReminderSheet } from './ReminderSheet';
 import { formatNextAlert, formatSailingTitle } from './reminderText';
+import { UpdateFailureBanner } from './UpdateFailureBanner';
 import { useReminders } from './useReminders';
 import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
@@ -40,6 +41,7 @@ export function ArmReminder({ sailing, plan }: { sailing: Sailing; plan: Plan })
       ) : (
         <Button icon="notification-add" label={i18n.t('reminders.arm')} onPress={() => setOpenSheet('arm')} />
       )}
+      {reminder && <UpdateFailureBanner reminderId={reminder.id} />}
       {openSheet === 'edit' && reminder && <EditReminderSheet reminder={reminder} onClose={closeSheet} />}
       {openSheet === 'arm' && (
         <ReminderSheet

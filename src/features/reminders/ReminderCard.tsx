@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useI18n } from '../../hooks/useI18n';
 import { joinWithDots } from '../../i18n/join';
 import { usePlacesStore } from '../../store/places';
+import { useReminderSyncStore } from '../../store/reminders';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -32,8 +33,9 @@ export function ReminderCard({ reminder, now }: { reminder: Reminder; now: Date 
   const [isEditing, setIsEditing] = useState(false);
 
   const isLive = isLiveState(reminder.state);
-  const startLabel =
-    place?.label ?? t(reminder.placeId === null ? 'reminders.start.position' : 'reminders.start.stored');
+  const updateFailure = useReminderSyncStore((state) => (isLive ? state.updateFailures[reminder.id] : undefined));
+  const positionKey = updateFailure?.field === 'origin' ? 'reminders.start.earlier' : 'reminders.start.position';
+  const startLabel = place?.label ?? t(reminder.placeId === null ? positionKey : 'reminders.start.stored');
   const sailing = `${formatSailingTime(i18n, reminder.scheduledDepart)}, ${describeDirection(i18n, getSailingKey(reminder).direction)}`;
   const openSailing = () => openSailingDetail(reminder.sailingId);
   const handlePress = isLive ? () => setIsEditing(true) : openSailing;
@@ -43,7 +45,12 @@ export function ReminderCard({ reminder, now }: { reminder: Reminder; now: Date 
       <SwipeToDelete onDelete={deleteReminder}>
         {(isSwiping) => (
           <Card flush>
-            <ReminderSummary reminder={reminder} now={now} onPress={isSwiping ? undefined : handlePress} />
+            <ReminderSummary
+              reminder={reminder}
+              updateFailure={updateFailure}
+              now={now}
+              onPress={isSwiping ? undefined : handlePress}
+            />
             <Divider />
             <Row style={styles.footer}>
               <Column fill style={styles.footerContent}>

@@ -51,7 +51,7 @@ export function ReminderSheet({ title, onClose, onSaved, children, ...options }:
           <AlertPreview
             sailingId={options.sailingId}
             isAlertSent={isEditing && hasAlerted(reminder)}
-            isNewTrip={form.mode !== reminder?.mode || start.placeId !== reminder.placeId}
+            isNewTrip={form.isNewTrip}
             mode={form.mode}
             origin={start.origin}
             transitOption={form.transitOption}

@@ -7,7 +7,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useServiceDate } from '../../hooks/useNow';
 import type { I18n } from '../../i18n/i18n';
 import { joinAsSentence, joinWithDots } from '../../i18n/join';
-import { useRemindersStore } from '../../store/reminders';
+import { type UpdateFailure, useRemindersStore } from '../../store/reminders';
 import { spacing } from '../../theme/tokens';
 import { Badge, type BadgeProps } from '../../ui/Badge';
 import { Column } from '../../ui/Column';
@@ -45,8 +45,16 @@ function listNotes(i18n: I18n, reminder: Reminder, staleSince: Date | null, now:
   return notes;
 }
 
+interface Props {
+  reminder: Reminder;
+  /** If set, replaces the odds, which are for a trip that the rider is no longer making. */
+  updateFailure?: UpdateFailure;
+  now: Date;
+  onPress?(): void;
+}
+
 /** The pressable body of a reminder card. A screen reader gets it as one sentence. */
-export function ReminderSummary({ reminder, now, onPress }: { reminder: Reminder; now: Date; onPress?(): void }) {
+export function ReminderSummary({ reminder, updateFailure, now, onPress }: Props) {
   const i18n = useI18n();
   const { t, formatTime } = i18n;
   const fetchedAt = useRemindersStore((store) => store.fetchedAt);
@@ -63,12 +71,16 @@ export function ReminderSummary({ reminder, now, onPress }: { reminder: Reminder
   const leaveBy = new Date(reminder.leaveBy);
   const leaveByLabel = isDue(leaveBy, now) ? t('odds.leaveNow') : t('odds.leaveByTime', { time: formatTime(leaveBy) });
   const band = bandOf(reminder.percent);
-  const oddsLabel = `${reminder.percent}% ${t(`odds.band.${band}`)}`;
+  const oddsLabel = updateFailure ? null : `${reminder.percent}% ${t(`odds.band.${band}`)}`;
   const planLabels = isLive ? [leaveByLabel, oddsLabel, ...notes.map(({ label }) => label)] : [];
+  const summary = joinAsSentence(describeDirection(i18n, direction), day, boat, stateLabel, ...planLabels);
+  const failureLabel =
+    updateFailure &&
+    `${t(`reminders.notUpdated.${updateFailure.field}`)}. ${t(`common.errors.${updateFailure.errorCode}`)}`;
 
   return (
     <TouchTarget
-      aria-label={joinAsSentence(describeDirection(i18n, direction), day, boat, stateLabel, ...planLabels)}
+      aria-label={failureLabel ? `${summary} ${failureLabel}` : summary}
       accessibilityHint={t(isLive ? 'reminders.editHint' : 'reminders.openSailing')}
       onPress={onPress}
       style={styles.summary}
@@ -85,9 +97,10 @@ export function ReminderSummary({ reminder, now, onPress }: { reminder: Reminder
       {isLive && (
         <Row spread wrap style={styles.plan}>
           <LeaveByReadout leaveBy={leaveBy} now={now} />
-          <Badge label={oddsLabel} tone={staleSince ? 'muted' : BAND_TONES[band]} />
+          {oddsLabel && <Badge label={oddsLabel} tone={staleSince ? 'muted' : BAND_TONES[band]} />}
         </Row>
       )}
+      {failureLabel && <InlineNote tone="danger" icon="sync-problem" label={failureLabel} />}
       {notes.length > 0 && (
         <Row wrap gap="md">
           {notes.map((note) => (

@@ -7,7 +7,7 @@ import { type StartOption, useStartOptions } from './useStartOptions';
 import { useI18n } from '../../hooks/useI18n';
 import { type ApiErrorCode, getErrorCode } from '../../services/apiClient';
 import { useServices } from '../../services/services';
-import { saveArmDefaults, useRemindersStore, useReminderSyncStore } from '../../store/reminders';
+import { saveArmDefaults, setUpdateFailure, useRemindersStore, useReminderSyncStore } from '../../store/reminders';
 import { useSettingsStore } from '../../store/settings';
 import { showToast } from '../../store/toast';
 import { findConnection, useTripStore } from '../../store/trip';
@@ -38,6 +38,8 @@ export function useReminderForm({ sailingId, direction, initialMode, reminder }:
     start && mode === 'transit' ? findConnection(connections, sailingId, start.origin) : undefined,
   );
 
+  const isNewTrip = mode !== reminder?.mode || start?.placeId !== reminder.placeId;
+
   async function sendForm({ placeId, origin }: StartOption): Promise<'saved' | 'armed' | 'denied'> {
     const startFields = { placeId, originLat: origin.lat, originLon: origin.lon, transitOption };
     if (reminder?.mode !== mode) {
@@ -62,6 +64,7 @@ export function useReminderForm({ sailingId, direction, initialMode, reminder }:
       return false;
     }
 
+    if (reminder && isNewTrip) setUpdateFailure(reminder.id, null);
     saveArmDefaults(direction.id, { leadMin, placeId: start.placeId });
     if (useReminderSyncStore.getState().hasScheduleError) {
       showToast({ key: 'reminders.scheduleError.title', tone: 'danger' });
@@ -81,6 +84,7 @@ export function useReminderForm({ sailingId, direction, initialMode, reminder }:
     startOptions,
     setStartValue,
     transitOption,
+    isNewTrip,
     isSubmitting,
     failure,
     submitForm,

@@ -38,10 +38,16 @@ export const reminders = {
     leaveBy: 'leave by %{time} (was %{previousTime})',
     leaveNow: 'leave now (was %{previousTime})',
   },
+  notUpdated: {
+    origin: 'Still set for your earlier location',
+    transitOption: 'Not set for the connection you chose',
+    bufferMin: 'Still set with your earlier buffer',
+  },
   start: {
     title: 'Leaving from',
     position: 'Current location',
     positionHint: 'If you move, open Dockward there and the reminder follows you.',
+    earlier: 'Earlier location',
     stored: 'Original start point',
     missing: 'A reminder needs a start point',
     missingHint: 'Turn on location, or save a place in Settings.',

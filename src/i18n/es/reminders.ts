@@ -40,10 +40,16 @@ export const reminders: typeof english = {
     leaveBy: 'nueva hora de salir, %{time} (antes %{previousTime})',
     leaveNow: 'sal ahora (antes %{previousTime})',
   },
+  notUpdated: {
+    origin: 'El aviso aún usa tu ubicación anterior',
+    transitOption: 'El aviso no usa la conexión que elegiste',
+    bufferMin: 'El aviso aún usa tu margen anterior',
+  },
   start: {
     title: 'Sales desde',
     position: 'Ubicación actual',
     positionHint: 'Si cambias de lugar, abre Dockward allí y el aviso te seguirá.',
+    earlier: 'Ubicación anterior',
     stored: 'Punto de partida original',
     missing: 'Un aviso necesita un punto de partida',
     missingHint: 'Activa la ubicación o guarda un lugar en Ajustes.',
