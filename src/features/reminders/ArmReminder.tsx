@@ -1,6 +1,7 @@
 import { directionOf, isLiveState, type Plan, type Sailing } from '@dockward/core';
 import { useState } from 'react';
 
+import { DeliveryWarnings } from './DeliveryWarnings';
 import { EditReminderSheet } from './EditReminderSheet';
 import { ReminderSheet } from './ReminderSheet';
 import { formatNextAlert, formatSailingTitle } from './reminderText';
@@ -41,6 +42,7 @@ export function ArmReminder({ sailing, plan }: { sailing: Sailing; plan: Plan })
       ) : (
         <Button icon="notification-add" label={i18n.t('reminders.arm')} onPress={() => setOpenSheet('arm')} />
       )}
+      {reminder && <DeliveryWarnings />}
       {reminder && <UpdateFailureBanner reminderId={reminder.id} />}
       {openSheet === 'edit' && reminder && <EditReminderSheet reminder={reminder} onClose={closeSheet} />}
       {openSheet === 'arm' && (

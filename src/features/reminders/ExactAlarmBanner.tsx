@@ -3,8 +3,13 @@ import { useServices } from '../../services/services';
 import { useRemindersStore } from '../../store/reminders';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Column';
+import { InlineNote } from '../../ui/InlineNote';
 
-/** expo-notifications cannot report whether exact alarms are allowed, so this is a warning until it is first used. */
+/**
+ * expo-notifications cannot report whether exact alarms are allowed.
+ * This is a warning until the settings are first opened, and a compact hint from then on.
+ */
 export function ExactAlarmBanner() {
   const { t } = useI18n();
   const { push, notifications } = useServices();
@@ -16,9 +21,17 @@ export function ExactAlarmBanner() {
     void notifications.openExactAlarmSettings?.();
   }
 
+  if (hasOpenedSettings) {
+    return (
+      <Column>
+        <InlineNote icon="alarm" label={t('reminders.exactAlarms.hint')} />
+        <Button variant="text" label={t('reminders.exactAlarms.action')} onPress={openSettings} />
+      </Column>
+    );
+  }
   return (
     <Banner
-      tone={hasOpenedSettings ? 'muted' : 'warning'}
+      tone="warning"
       icon="alarm"
       title={t('reminders.exactAlarms.title')}
       body={t('reminders.exactAlarms.body')}

@@ -7,7 +7,6 @@ import { PermissionBanner } from './PermissionBanner';
 import { hasAlerted } from './reminderFields';
 import { type ReminderFormOptions, useReminderForm } from './useReminderForm';
 import { useI18n } from '../../hooks/useI18n';
-import { useRemindersStore } from '../../store/reminders';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -27,7 +26,6 @@ interface Props extends ReminderFormOptions {
 export function ReminderSheet({ title, onClose, onSaved, children, ...options }: PropsWithChildren<Props>) {
   const { t } = useI18n();
   const form = useReminderForm(options);
-  const hasOpenedExactAlarmSettings = useRemindersStore((state) => state.hasOpenedExactAlarmSettings);
   const { start, failure } = form;
   const { reminder } = options;
   const isEditing = reminder !== undefined;
@@ -76,7 +74,7 @@ export function ReminderSheet({ title, onClose, onSaved, children, ...options }:
       )}
       {start?.placeId === null && <InlineNote label={t('reminders.start.positionHint')} />}
       {isEditing && <TravelModeControl value={form.mode} onChange={form.setMode} />}
-      {!hasOpenedExactAlarmSettings && <ExactAlarmBanner />}
+      <ExactAlarmBanner />
       {failure === 'denied' && <PermissionBanner />}
       {failure && failure !== 'denied' && (
         <Banner

@@ -65,6 +65,7 @@ export const reminders = {
   exactAlarms: {
     title: 'Allow on-time alerts',
     body: 'Android may hold an alert back unless “Alarms & reminders” is on for Dockward.',
+    hint: 'Alerts may be late unless “Alarms & reminders” is on. Dockward cannot check that setting.',
     action: 'Open alarm settings',
   },
   scheduleError: {

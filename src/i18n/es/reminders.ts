@@ -67,6 +67,7 @@ export const reminders: typeof english = {
   exactAlarms: {
     title: 'Permite alertas puntuales',
     body: 'Android puede retrasar una alerta si Dockward no tiene activado “Alarmas y avisos”.',
+    hint: 'Sin “Alarmas y avisos”, las alertas pueden llegar tarde. Dockward no puede comprobar ese ajuste.',
     action: 'Abrir ajustes de alarmas',
   },
   scheduleError: {
