@@ -35,3 +35,10 @@ export function useIsLocating(): boolean {
     ({ permission, origin, isUnavailable }) => permission === 'granted' && !origin && !isUnavailable,
   );
 }
+
+/** True when the start point should be the device position, and the location service found none. */
+export function useIsLocationUnavailable(): boolean {
+  const isUnavailable = useLocationStore((state) => state.permission === 'granted' && state.isUnavailable);
+  const hasSelectedPlace = usePlacesStore(({ places, startId }) => places.some(({ id }) => id === startId));
+  return isUnavailable && !hasSelectedPlace;
+}

@@ -45,9 +45,14 @@ export function setLocationPermission(permission: Permission): void {
   useLocationStore.setState(permission === 'granted' ? { permission } : { permission, position: null, origin: null });
 }
 
+/** A null `position` is a failed fix. It keeps `origin`, which then ages from `originConfirmedAt`. */
 export function setPosition(position: DevicePosition | null, now: Date): void {
+  if (!position) {
+    clearPosition(now);
+    useLocationStore.setState({ isUnavailable: true, isApproximate: false });
+    return;
+  }
   useLocationStore.setState(({ origin }) => {
-    if (!position) return { position, origin: null, isUnavailable: true };
     const hasMoved = !origin || metresBetween(origin, position) > ORIGIN_UPDATE_DISTANCE_M;
     return {
       position,

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { StartPointSheet } from './StartPointSheet';
+import { UnavailableLocationBanner } from './UnavailableLocationBanner';
 import { useI18n } from '../../hooks/useI18n';
-import { useIsLocating, useStartPoint } from '../../hooks/useStartPoint';
+import { useIsLocating, useIsLocationUnavailable, useStartPoint } from '../../hooks/useStartPoint';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 
@@ -11,21 +12,27 @@ export function StartPointRow() {
   const { t } = useI18n();
   const startPoint = useStartPoint();
   const isLocating = useIsLocating();
+  const isLocationUnavailable = useIsLocationUnavailable();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
   const place = startPoint?.place;
   const deviceTitle = t(startPoint || isLocating ? 'places.start.fromDevice' : 'places.start.none');
 
   return (
     <>
-      <ListCard>
-        <ListRow
-          icon={place ? 'place' : 'my-location'}
-          title={place ? t('places.start.from', { name: place.label }) : deviceTitle}
-          detail={t('odds.changeStart')}
-          showChevron
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </ListCard>
+      {isLocationUnavailable ? (
+        <UnavailableLocationBanner onChangeStart={openSheet} />
+      ) : (
+        <ListCard>
+          <ListRow
+            icon={place ? 'place' : 'my-location'}
+            title={place ? t('places.start.from', { name: place.label }) : deviceTitle}
+            detail={t('odds.changeStart')}
+            showChevron
+            onPress={openSheet}
+          />
+        </ListCard>
+      )}
       {isSheetOpen && <StartPointSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );

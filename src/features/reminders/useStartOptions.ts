@@ -26,12 +26,14 @@ export function useStartOptions(
 ): { options: StartOption[]; defaultOption?: StartOption } {
   const { t } = useI18n();
   const deviceOrigin = useLocationStore((state) => state.origin);
+  const isUnavailable = useLocationStore((state) => state.isUnavailable);
   const places = usePlacesStore((state) => state.places);
   const lastPlaceId = useRemindersStore((state) => state.defaultsByDirection[directionId]?.placeId);
   const currentPlaceId = useStartPoint()?.place?.id ?? null;
 
   const options = places.map((place) => createOption(place.id, place.label, coarsen(place)));
-  if (deviceOrigin) options.unshift(createOption(null, t('reminders.start.position'), deviceOrigin));
+  const deviceLabel = t(isUnavailable ? 'reminders.start.lastKnown' : 'reminders.start.position');
+  if (deviceOrigin) options.unshift(createOption(null, deviceLabel, deviceOrigin));
   const findOption = (placeId: string | null | undefined) => options.find((option) => option.placeId === placeId);
 
   // A reminder keeps its own coordinates after its place is deleted or location is turned off.

@@ -17,6 +17,8 @@ export const places = {
     unavailable: {
       summary: 'Not available just now',
       title: 'Your location cannot be found',
+      fromLastPosition: 'Times are from your last known location.',
+      fromPlace: 'Times are from %{name}.',
       body: 'Check that location is on in your phone’s settings, or use a saved place.',
     },
   },

@@ -48,6 +48,7 @@ export const reminders = {
     position: 'Current location',
     positionHint: 'If you move, open Dockward there and the reminder follows you.',
     earlier: 'Earlier location',
+    lastKnown: 'Last known location',
     stored: 'Original start point',
     missing: 'A reminder needs a start point',
     missingHint: 'Turn on location, or save a place in Settings.',

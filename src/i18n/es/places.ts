@@ -19,6 +19,8 @@ export const places: typeof english = {
     unavailable: {
       summary: 'No disponible por ahora',
       title: 'No se encuentra tu ubicación',
+      fromLastPosition: 'Las horas se calculan desde tu última ubicación conocida.',
+      fromPlace: 'Las horas se calculan desde %{name}.',
       body: 'Comprueba que la ubicación esté activada en los ajustes del teléfono o usa un lugar guardado.',
     },
   },

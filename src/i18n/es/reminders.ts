@@ -50,6 +50,7 @@ export const reminders: typeof english = {
     position: 'Ubicación actual',
     positionHint: 'Si cambias de lugar, abre Dockward allí y el aviso te seguirá.',
     earlier: 'Ubicación anterior',
+    lastKnown: 'Última ubicación conocida',
     stored: 'Punto de partida original',
     missing: 'Un aviso necesita un punto de partida',
     missingHint: 'Activa la ubicación o guarda un lugar en Ajustes.',
