@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { aBus as createBus, inMinutes } from '../../../dev/fixtures/rows';
+import { aBus as createBus, aSailing, delayed, inMinutes } from '../../../dev/fixtures/rows';
 import { ApiError } from '../../../src/services/apiClient';
-import { press, renderApp } from '../../support/app';
+import { openTab, press, renderApp } from '../../support/app';
+import { createSailingsFeed } from '../../support/sailings';
 
 const OPTIONS = [createBus(22, 48, '91'), createBus(15, 42), createBus(3, 30, '333')];
 
@@ -10,10 +11,10 @@ const createReply = (fields = {}) => ({ asOf: inMinutes(0), options: OPTIONS, ex
 const getCheckedLabel = () => screen.getByRole('radio', { checked: true }).props.accessibilityLabel;
 
 /** Opens Transit Leg for the 1:00 PM sailing from Bainbridge, whose walk-on cutoff is 12:50 PM. */
-async function openTransitLeg(reply = createReply()) {
+async function openTransitLeg(reply = createReply(), feeds = {}) {
   const app = await renderApp({
     stored: { settings: { defaultMode: 'transit' } },
-    feeds: { getTransitOptions: async () => reply },
+    feeds: { getTransitOptions: async () => reply, ...feeds },
   });
   await press(/^Bainbridge to Seattle,/);
   await press(/^1:00\s/);
@@ -109,5 +110,36 @@ test('offline, the cached options show with their age', async () => {
   await app.advanceTime(6);
 
   expect(screen.getByText(/^Transit times from 6\smin ago/)).toBeTruthy();
+  expect(getCheckedLabel()).toMatch(/^Bus 390,/);
+});
+
+describe('with a delay from a bulletin', () => {
+  const reply = createReply({ options: [createBus(42, 68, '7'), createBus(35, 62), ...OPTIONS] });
+  const feeds = createSailingsFeed([delayed(aSailing(), 0, 20)]);
+
+  test('Leave early appears with the leave-by', async () => {
+    await openTransitLeg(reply, feeds);
+
+    expect(screen.getByText('Leave early: 12:15 PM')).toBeOnTheScreen();
+  });
+
+  test('Leave early appears in the confirmation of a choice', async () => {
+    await openTransitLeg(reply, feeds);
+
+    await press(/^Bus 7,/, 'radio');
+
+    expect(screen.getByText('Leave by 12:42 PM. Leave early: 12:15 PM')).toBeOnTheScreen();
+  });
+});
+
+test('when the mode has become Drive, the screen offers to switch to Transit', async () => {
+  await openTransitLeg();
+  await openTab('Settings');
+  await press('Drive', 'radio');
+  await openTab('Routes');
+  expect(screen.getByText('This trip is set to Drive')).toBeOnTheScreen();
+
+  await press('Switch to Transit');
+
   expect(getCheckedLabel()).toMatch(/^Bus 390,/);
 });

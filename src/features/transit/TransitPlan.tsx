@@ -1,10 +1,10 @@
-import { directionOf, isStale, type Sailing, type TransitOption } from '@dockward/core';
+import { directionOf, isStale, planTrip, type Sailing, type TransitOption } from '@dockward/core';
 
 import { OptionList } from './OptionList';
 import { TransitCoverageBanner } from './TransitCoverageBanner';
 import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
-import { usePlan } from '../../hooks/usePlans';
+import { resolveTravel, usePlan } from '../../hooks/usePlans';
 import type { Schedule } from '../../hooks/useSchedule';
 import { useStartPoint } from '../../hooks/useStartPoint';
 import { showToast } from '../../store/toast';
@@ -20,6 +20,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { NextLikelyBoat } from '../detail/NextLikelyBoat';
 import { SailingHeading } from '../detail/SailingHeading';
+import { LeaveEarlyBanner } from '../odds/LeaveEarlyBanner';
 import { PlanCard } from '../odds/PlanCard';
 import { isDue } from '../odds/planText';
 import { StartPointRow } from '../places/StartPointRow';
@@ -53,7 +54,15 @@ export function TransitPlan({ sailing, date, schedule }: Props) {
   function selectOption(option: TransitOption): void {
     if (!origin) return;
     selectConnection(sailing.id, origin, option);
-    showToast({ key: 'odds.leaveByTime', values: { time: formatTime(option.departAt) }, tone: 'success' });
+
+    const selectedPlan = planTrip({ sailing, mode, bufferMin: 0, travel: resolveTravel(travel.data, option) }, now);
+    const time = formatTime(option.departAt);
+    if (selectedPlan.state === 'planned' && selectedPlan.leaveEarly) {
+      const earlyTime = formatTime(selectedPlan.leaveEarly.at);
+      showToast({ key: 'transit.leaveByOrEarly', values: { time, earlyTime }, tone: 'success' });
+    } else {
+      showToast({ key: 'odds.leaveByTime', values: { time }, tone: 'success' });
+    }
   }
 
   return (
@@ -76,6 +85,7 @@ export function TransitPlan({ sailing, date, schedule }: Props) {
       ) : (
         <PlanCard result={result} now={now} />
       )}
+      {plan.state === 'planned' && <LeaveEarlyBanner sailing={sailing} plan={plan} now={now} />}
       {travel.fetchedAt && isStale(travel.fetchedAt, now) && (
         <InlineNote
           tone="warning"

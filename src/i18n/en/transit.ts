@@ -8,6 +8,7 @@ export const transit = {
   seeOptions: 'Transit options',
   line: { bus: 'Bus %{line}', rail: '%{line}', waterTaxi: 'Water taxi %{line}', walk: 'Walk all the way' },
   leaveAndArrive: 'leave %{leave}, arrive %{arrive}',
+  leaveByOrEarly: 'Leave by %{time}. Leave early: %{earlyTime}',
   walkTotal: '%{duration} walk',
   transfers: { zero: 'Direct', one: '1\u00a0transfer', other: '%{count}\u00a0transfers' },
   spare: '%{duration} to spare',

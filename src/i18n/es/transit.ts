@@ -10,6 +10,7 @@ export const transit: typeof english = {
   seeOptions: 'Opciones de transporte',
   line: { bus: 'Autobús %{line}', rail: '%{line}', waterTaxi: 'Taxi acuático %{line}', walk: 'Todo a pie' },
   leaveAndArrive: 'salida %{leave}, llegada %{arrive}',
+  leaveByOrEarly: 'Salir: %{time}. Sal antes: %{earlyTime}',
   walkTotal: '%{duration} a pie',
   transfers: { zero: 'Directo', one: '1\u00a0transbordo', other: '%{count}\u00a0transbordos' },
   spare: '%{duration} de margen',
