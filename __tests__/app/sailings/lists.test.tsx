@@ -124,6 +124,17 @@ describe('Sailings', () => {
     expect(screen.getByLabelText(/^1:00.*99% Likely, Leave by 12:15/)).toBeOnTheScreen();
   });
 
+  test('a transit start with no stop nearby is explained, with a way to change it', async () => {
+    const reply = { asOf: inMinutes(0), options: [], expired: [], stopNearby: false };
+    await renderSailings({ feeds: { getTransitOptions: async () => reply } });
+    await press('Transit', 'radio');
+    expect(screen.getByText('No stop near your start point')).toBeOnTheScreen();
+
+    await press('Change start point');
+
+    expect(screen.getByRole('button', { name: 'Type an address' })).toBeOnTheScreen();
+  });
+
   test('bulletins open in a sheet', async () => {
     await renderSailings();
 

@@ -12,6 +12,7 @@ import { FarSideBanner } from '../odds/FarSideBanner';
 import { ApproximateLocationBanner } from '../places/ApproximateLocationBanner';
 import { StartPointSheet } from '../places/StartPointSheet';
 import { UnavailableLocationBanner } from '../places/UnavailableLocationBanner';
+import { TransitCoverageBanner } from '../transit/TransitCoverageBanner';
 
 /** Explains, above the list, why the rows have no odds or doubtful ones. `sailing` is the next upcoming sailing. */
 export function TravelNotice({ sailing, schedule, now }: { sailing: Sailing; schedule: Schedule; now: Date }) {
@@ -43,6 +44,7 @@ export function TravelNotice({ sailing, schedule, now }: { sailing: Sailing; sch
       )}
       <ApproximateLocationBanner />
       <FarSideBanner travel={travel.data} direction={directionOf(sailing)} />
+      <TransitCoverageBanner travel={travel.data} onChangeStart={openSheet} />
       {!schedule.errorCode && <PanelError title={t(`odds.travelError.${mode}`)} feed={travel} />}
       {isSheetOpen && <StartPointSheet onClose={() => setIsSheetOpen(false)} />}
     </>
