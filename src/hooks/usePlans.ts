@@ -1,5 +1,6 @@
 import {
   findOldestStaleTime,
+  floorToMinute,
   metresBetween,
   type Plan,
   planTrip,
@@ -36,7 +37,9 @@ export interface PlanResult {
   staleSince: Date | null;
 }
 
-function isReusable(prediction: Prediction, origin: Point): boolean {
+function isReusable(prediction: Prediction, origin: Point, now: Date): boolean {
+  // A transit prediction describes one connection, which cannot be taken after its leave-by.
+  if (prediction.mode === 'transit' && new Date(prediction.leaveBy) < floorToMinute(now)) return false;
   return metresBetween(origin, { lat: prediction.originLat, lon: prediction.originLon }) <= PREDICTION_REUSE_DISTANCE_M;
 }
 
@@ -66,11 +69,11 @@ export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): Pl
     useShallow(({ predictions }) =>
       sailings.map(({ id }, index) => {
         const prediction = travelFeeds[index]?.data ? undefined : predictions[getPredictionKey(id, mode)];
-        return prediction && origin && isReusable(prediction, origin) ? prediction : undefined;
+        return prediction && origin && isReusable(prediction, origin, now) ? prediction : undefined;
       }),
     ),
   );
-  const vesselsFetchedAt = schedule.data?.date === today ? schedule.data.sources.vessels.fetchedAt : null;
+  const liveSources = schedule.data?.date === today ? schedule.data.sources : undefined;
 
   return sailings.map((sailing, index) => {
     const feed = travelFeeds[index] as Feed<TravelReply>;
@@ -82,7 +85,8 @@ export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): Pl
     const countedAt = plan.state === 'planned' ? plan.deck?.countedAt : null;
     const inputTimes = [
       schedule.fetchedAt,
-      vesselsFetchedAt,
+      liveSources?.vessels.fetchedAt,
+      liveSources?.bulletins.fetchedAt,
       countedAt,
       feed.fetchedAt,
       fallback?.computedAt,
