@@ -41,7 +41,7 @@ export function DirectionRow({
           describeDirection(i18n, direction),
           formatStatus(),
           badge?.label,
-          nextSailing && formatSpaces(i18n, nextSailing),
+          nextSailing && formatSpaces(i18n, nextSailing, now),
         )}
         onPress={() => navigation.navigate('Sailings', { directionId: direction.id })}
         style={styles.content}
@@ -51,7 +51,7 @@ export function DirectionRow({
           <Text variant={nextSailing ? 'captionStrong' : 'caption'} color={nextSailing ? 'accent' : 'muted'}>
             {formatStatus()}
           </Text>
-          {nextSailing && <SpacesLeft sailing={nextSailing} />}
+          {nextSailing && <SpacesLeft sailing={nextSailing} now={now} />}
           {badge && <Badge {...badge} icon={undefined} />}
         </Row>
       </TouchTarget>

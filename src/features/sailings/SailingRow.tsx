@@ -43,7 +43,7 @@ export function SailingRow({ sailing, schedule, now, selected, onPress }: Props)
   const forecast = getVisibleForecast(sailing, now);
   const forecastText = forecast && t('sailings.forecast', { minutes: forecast.minutes });
   const leaveByText = formatLeaveBy(i18n, plan, now);
-  const trend = getFillTrend(sailing);
+  const trend = getFillTrend(sailing, now);
 
   const accessibilityLabel = joinAsSentence(
     scheduledTime,
@@ -52,7 +52,7 @@ export function SailingRow({ sailing, schedule, now, selected, onPress }: Props)
     predictedTime,
     forecastText,
     sailing.note,
-    isBoardable && formatSpaces(i18n, sailing),
+    isBoardable && formatSpaces(i18n, sailing, now),
     isBoardable && trend && t(`sailings.trend.${trend}`),
     ...describePlan(i18n, result, now),
   );
@@ -81,7 +81,7 @@ export function SailingRow({ sailing, schedule, now, selected, onPress }: Props)
                   {leaveByText}
                 </Text>
               )}
-              {!isTimeOnly && <SpacesLeft sailing={sailing} />}
+              {!isTimeOnly && <SpacesLeft sailing={sailing} now={now} />}
               <PlanCaveats plan={plan} now={now} />
             </Row>
           )}

@@ -1,6 +1,6 @@
 import type { FillTrend, Sailing } from '@dockward/core';
 
-import { formatSpaces, getFillTrend } from './sailingText';
+import { formatSpaces, getFillTrend, getStaleCountTime } from './sailingText';
 import { useI18n } from '../../hooks/useI18n';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -8,17 +8,17 @@ import { Text } from '../../ui/Text';
 
 const TREND_ICONS: Record<FillTrend, IconName> = { steady: 'east', filling: 'south-east', fillingFast: 'south' };
 
-/** The drive-up spaces left on `sailing`, with an arrow for the fill trend. */
-export function SpacesLeft({ sailing }: { sailing: Sailing }) {
-  const label = formatSpaces(useI18n(), sailing);
-  if (sailing.driveUpSpacesLeft === null)
+/** The drive-up spaces left on `sailing`, with an arrow for the fill trend. A stale count is muted and shows its age. */
+export function SpacesLeft({ sailing, now }: { sailing: Sailing; now: Date }) {
+  const label = formatSpaces(useI18n(), sailing, now);
+  if (sailing.driveUpSpacesLeft === null || getStaleCountTime(sailing, now))
     return (
       <Text variant="caption" color="muted">
         {label}
       </Text>
     );
 
-  const trend = getFillTrend(sailing);
+  const trend = getFillTrend(sailing, now);
   return (
     <Row gap="xs">
       <Text variant="captionStrong" color={sailing.driveUpSpacesLeft > 0 ? 'text' : 'danger'}>

@@ -5,6 +5,7 @@ import {
   fillTrend,
   type Sailing,
   getSailingStatus,
+  isStale,
   shiftDate,
 } from '@dockward/core';
 
@@ -46,14 +47,25 @@ export function getStatusBadge({ t }: I18n, sailing: Sailing, now: Date): BadgeP
   }
 }
 
-export function formatSpaces({ t }: I18n, { takesCars, driveUpSpacesLeft, spaceGap }: Sailing): string {
-  if (!takesCars) return t('sailings.noCars');
-  if (driveUpSpacesLeft === null) return t(spaceGap === 'notStarted' ? 'sailings.notCountedYet' : 'sailings.noCount');
-  return driveUpSpacesLeft <= 0 ? t('sailings.full') : t('sailings.spaces', { count: driveUpSpacesLeft });
+/** When the space count was taken, if it is no longer live. */
+export function getStaleCountTime({ spacesUpdatedAt }: Sailing, now: Date): string | null {
+  return spacesUpdatedAt && isStale(spacesUpdatedAt, now) ? spacesUpdatedAt : null;
 }
 
-/** Returns null if the sailing has no count, is full, or has too few samples for a rate. */
-export function getFillTrend({ driveUpSpacesLeft, samples }: Sailing): FillTrend | null {
-  const rate = driveUpSpacesLeft ? fillRate(samples) : null;
+/** "40 spaces", or "40 spaces, 6 min ago" for a stale count. */
+export function formatSpaces({ t, formatAge }: I18n, sailing: Sailing, now: Date): string {
+  const { takesCars, driveUpSpacesLeft, spaceGap } = sailing;
+  if (!takesCars) return t('sailings.noCars');
+  if (driveUpSpacesLeft === null) return t(spaceGap === 'notStarted' ? 'sailings.notCountedYet' : 'sailings.noCount');
+
+  const spaces = driveUpSpacesLeft <= 0 ? t('sailings.full') : t('sailings.spaces', { count: driveUpSpacesLeft });
+  const staleCountTime = getStaleCountTime(sailing, now);
+  return staleCountTime ? t('sailings.staleSpaces', { spaces, age: formatAge(staleCountTime, now) }) : spaces;
+}
+
+/** Returns null if the sailing has no live count, is full, or has too few samples for a rate. */
+export function getFillTrend(sailing: Sailing, now: Date): FillTrend | null {
+  if (!sailing.driveUpSpacesLeft || getStaleCountTime(sailing, now)) return null;
+  const rate = fillRate(sailing.samples);
   return rate === null ? null : fillTrend(rate);
 }

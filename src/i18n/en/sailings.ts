@@ -11,6 +11,7 @@ export const sailings = {
   leftAt: 'Left %{time}',
   forecast: 'Likely about %{minutes} min late',
   spaces: { one: '1 space', other: '%{count} spaces' },
+  staleSpaces: '%{spaces}, %{age}',
   full: 'Full',
   noCars: 'Passengers only',
   noCount: 'No space count',

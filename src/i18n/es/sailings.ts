@@ -13,6 +13,7 @@ export const sailings: typeof english = {
   leftAt: 'Salió %{time}',
   forecast: 'Retraso probable de unos %{minutes} min',
   spaces: { one: '1 lugar', other: '%{count} lugares' },
+  staleSpaces: '%{spaces}, %{age}',
   full: 'Lleno',
   noCars: 'Solo pasajeros',
   noCount: 'Sin conteo',
