@@ -24,7 +24,7 @@ interface ScheduleQuery {
   date: string;
 }
 
-function createRequest(feeds: Feeds, query: ScheduleQuery): FeedRequest<SailingsReply> {
+export function createScheduleRequest(feeds: Feeds, query: ScheduleQuery): FeedRequest<SailingsReply> {
   return {
     key: `${query.route}|${query.date}`,
     async fetchData() {
@@ -45,7 +45,7 @@ function expireTracking(schedule: Schedule, now: Date): Schedule {
 /** Polls `/sailings` for each of `queries`. A null query fetches nothing. */
 export function useSchedules(queries: (ScheduleQuery | null)[], now: Date): Schedule[] {
   const { feeds } = useServices();
-  const requests = queries.map((query) => query && createRequest(feeds, query));
+  const requests = queries.map((query) => query && createScheduleRequest(feeds, query));
   return useFeeds(scheduleStore, requests, PREDICTION_REFRESH_MS).map((schedule) => expireTracking(schedule, now));
 }
 

@@ -4,11 +4,14 @@ import { ApproximateLocationBanner } from '../features/places/ApproximateLocatio
 import { StartPointRow } from '../features/places/StartPointRow';
 import { DirectionRow } from '../features/routes/DirectionRow';
 import { FavoriteCard } from '../features/routes/FavoriteCard';
+import { pickStatusSchedule } from '../features/routes/statusSchedule';
 import { useDirectionSummaries } from '../features/routes/useDirectionSummaries';
+import { usePrefetchTomorrow } from '../features/routes/usePrefetchTomorrow';
 import { ScheduleErrors } from '../features/sailings/ScheduleErrors';
 import { useI18n } from '../hooks/useI18n';
 import { useIsWide } from '../hooks/useIsWide';
 import { useNow } from '../hooks/useNow';
+import { useConnectionStore } from '../store/connection';
 import { useFavoritesStore } from '../store/favorites';
 import { Banner } from '../ui/Banner';
 import { ListCard } from '../ui/ListCard';
@@ -22,12 +25,13 @@ export function HomeScreen() {
   const now = useNow();
   const isWide = useIsWide();
   const favorites = useFavoritesStore((state) => state.favorites);
+  const isOnline = useConnectionStore((state) => state.isOnline);
   const summaries = useDirectionSummaries(now);
+  usePrefetchTomorrow();
 
   const schedules = summaries.map(({ schedule }) => schedule);
   const refetchAll = async () => void (await Promise.all(schedules.map((schedule) => schedule.refetch())));
-  // All routes share the same server and operator feeds, so one schedule's status represents the screen.
-  const statusSchedule = schedules.find(({ errorCode }) => errorCode) ?? schedules[0];
+  const statusSchedule = pickStatusSchedule(schedules, isOnline);
   const favoriteSummaries = favorites.flatMap((favorite) =>
     summaries.filter(({ direction }) => direction.id === favorite.direction),
   );
