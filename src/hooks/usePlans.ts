@@ -49,6 +49,11 @@ export function resolveTravel(reply?: TravelReply, selected?: TransitOption, fal
   return fallback ? { kind: 'cached', travelMin: fallback.travelMin, leaveBy: fallback.leaveBy } : { kind: 'unknown' };
 }
 
+/** False for a sailing whose plan does not depend on travel: one that is cancelled, has departed or takes no cars. */
+export function needsTravel(sailing: Sailing, mode: TravelMode, now: Date): boolean {
+  return planTrip({ sailing, mode, bufferMin: 0, travel: { kind: 'unknown' } }, now).state === 'travelUnknown';
+}
+
 /** Computes a plan for each of `sailings` from the current start point and travel mode, and polls the travel data. */
 export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): PlanResult[] {
   const { feeds } = useServices();
@@ -59,11 +64,9 @@ export function usePlans(sailings: Sailing[], schedule: Schedule, now: Date): Pl
   const bufferMin = useSettingsStore((state) => state.bufferMin);
   const connections = useTripStore((state) => state.connections);
 
-  const requests = sailings.map((sailing) => {
-    const needsTravel =
-      planTrip({ sailing, mode, bufferMin, travel: { kind: 'unknown' } }, now).state === 'travelUnknown';
-    return origin && needsTravel ? createTravelRequest(feeds, { sailing, mode, origin, today }) : null;
-  });
+  const requests = sailings.map((sailing) =>
+    origin && needsTravel(sailing, mode, now) ? createTravelRequest(feeds, { sailing, mode, origin, today }) : null,
+  );
   const travelFeeds = useFeeds(travelStore, requests, PREDICTION_REFRESH_MS);
   const fallbacks = useTripStore(
     useShallow(({ predictions }) =>

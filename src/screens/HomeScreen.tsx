@@ -1,5 +1,6 @@
 import { ROUTES } from '@dockward/core';
 
+import { getCandidateSailings } from '../features/odds/useFirstLikelyPlan';
 import { ApproximateLocationBanner } from '../features/places/ApproximateLocationBanner';
 import { StartPointRow } from '../features/places/StartPointRow';
 import { DirectionRow } from '../features/routes/DirectionRow';
@@ -11,6 +12,8 @@ import { ScheduleErrors } from '../features/sailings/ScheduleErrors';
 import { useI18n } from '../hooks/useI18n';
 import { useIsWide } from '../hooks/useIsWide';
 import { useNow } from '../hooks/useNow';
+import { useRefetchTravel } from '../hooks/useRefetchTravel';
+import { useTravelMode, useTravelModeExpiry } from '../hooks/useTravelMode';
 import { useConnectionStore } from '../store/connection';
 import { useFavoritesStore } from '../store/favorites';
 import { Banner } from '../ui/Banner';
@@ -27,14 +30,22 @@ export function HomeScreen() {
   const favorites = useFavoritesStore((state) => state.favorites);
   const isOnline = useConnectionStore((state) => state.isOnline);
   const summaries = useDirectionSummaries(now);
+  const mode = useTravelMode();
+  const refetchTravel = useRefetchTravel();
   usePrefetchTomorrow();
+  // Home is the root of the first tab, so it stays mounted behind every other screen.
+  useTravelModeExpiry();
 
   const schedules = summaries.map(({ schedule }) => schedule);
-  const refetchAll = async () => void (await Promise.all(schedules.map((schedule) => schedule.refetch())));
   const statusSchedule = pickStatusSchedule(schedules, isOnline);
   const favoriteSummaries = favorites.flatMap((favorite) =>
     summaries.filter(({ direction }) => direction.id === favorite.direction),
   );
+
+  async function refetchAll(): Promise<void> {
+    const favoriteSailings = favoriteSummaries.flatMap(({ upcoming }) => getCandidateSailings(upcoming, mode));
+    await Promise.all([...schedules.map((schedule) => schedule.refetch()), refetchTravel(favoriteSailings)]);
+  }
 
   const favoritesSection = (
     <Section title={t('routes.favorites')}>

@@ -11,7 +11,7 @@ const SelectedConnection = z.object({ origin: Point, option: TransitOption });
 type SelectedConnections = Record<string, z.infer<typeof SelectedConnection>>;
 
 interface TripState {
-  /** The mode selected since launch, or null to use the default from settings. */
+  /** The mode selected since launch in this service day, or null to use the default from settings. */
   mode: TravelMode | null;
   /** Selected transit options and the origin of each, keyed by sailing id. */
   connections: SelectedConnections;

@@ -46,7 +46,7 @@ test('the next likely boat after the last one is in the morning', async () => {
   await renderDetail(EASTBOUND, '12:15', { feeds: createSailingsFeed(sailings) });
 
   expect(screen.getByText('Last boat of the night')).toBeOnTheScreen();
-  expect(screen.getByText('Go for the 4:45 AM')).toBeOnTheScreen();
+  expect(screen.getByText('Go for the 4:45 AM tomorrow')).toBeOnTheScreen();
 });
 
 test('a forecast is shown without moving the leave-by', async () => {

@@ -15,7 +15,6 @@ import {
 import { POULSBO } from '../../../dev/fixtures/places';
 import { aBus, inMinutes } from '../../../dev/fixtures/rows';
 import { ApiError } from '../../../src/services/apiClient';
-import { getConnectionKey } from '../../../src/store/trip';
 import { openTab, press, renderApp } from '../../support/app';
 
 const CARD = /^Bainbridge to Seattle, .*boat/;
@@ -158,7 +157,7 @@ describe('opening the app', () => {
     [
       'with a new transit choice sends it',
       { mode: 'transit' },
-      { stored: { trip: { connections: { [getConnectionKey(SAILING.id, POULSBO)]: option } } } },
+      { stored: { trip: { connections: { [SAILING.id]: { origin: POULSBO, option } } } } },
       [{ transitOption: option }],
     ],
   ])('%s', async (_case, fields, options, expectedPatches) => {

@@ -30,7 +30,7 @@ describe('Home', () => {
     await press('Star Seattle to Bainbridge');
 
     expect(screen.queryByText('Star a route')).toBeNull();
-    expect(screen.getByLabelText('Go for the 1:00 PM, 98% Likely, Leave by 12:10 PM.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Go for the 1:00 PM, 98% Likely, Leave by 12:10 PM, Driving.')).toBeOnTheScreen();
   });
 
   test('a favourite shows "time odds only" and Leave early with its odds', async () => {

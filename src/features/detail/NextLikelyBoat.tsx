@@ -4,6 +4,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useServiceDate } from '../../hooks/useNow';
 import { getDirectionSailings, type Schedule, useSchedule } from '../../hooks/useSchedule';
 import { Card } from '../../ui/Card';
+import { PanelError } from '../../ui/PanelError';
 import { LikelyBoatRow } from '../odds/LikelyBoatRow';
 import { useFirstLikelyPlan } from '../odds/useFirstLikelyPlan';
 import { MIN_UPCOMING_COUNT } from '../routes/useDirectionSummaries';
@@ -30,7 +31,8 @@ export function NextLikelyBoat({ sailing, date, schedule, now }: Props) {
   const nextDaySchedule = useSchedule(needsNextDay ? { route: direction.routeId, date: nextDate } : null, now);
   const nextDaySailings = filterUpcoming(getDirectionSailings(nextDaySchedule, direction), now);
 
-  const { likely } = useFirstLikelyPlan([...laterSailings, ...nextDaySailings], schedule, now);
+  const { likely, unknown } = useFirstLikelyPlan([...laterSailings, ...nextDaySailings], schedule, now);
+  if (unknown) return <PanelError title={t('odds.nextLikelyError')} feed={unknown.travel} />;
   if (!likely) return null;
   return (
     <Card flush>

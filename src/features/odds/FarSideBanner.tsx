@@ -1,6 +1,7 @@
 import type { Direction } from '@dockward/core';
 
 import { OppositeDirectionButton } from './OppositeDirectionButton';
+import { isFarSide } from './planText';
 import { useI18n } from '../../hooks/useI18n';
 import type { TravelReply } from '../../store/travel';
 import { Banner } from '../../ui/Banner';
@@ -8,7 +9,7 @@ import { Banner } from '../../ui/Banner';
 /** Renders only if `travel` is a drive from the opposite side of the water. */
 export function FarSideBanner({ travel, direction }: { travel?: TravelReply; direction: Direction }) {
   const { t } = useI18n();
-  if (travel?.kind !== 'drive' || !travel.drive.farSide) return null;
+  if (!isFarSide(travel)) return null;
   return (
     <Banner
       tone="warning"

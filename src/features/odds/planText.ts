@@ -2,6 +2,7 @@ import { type Band, floorToMinute, type Odds, type Plan } from '@dockward/core';
 
 import type { PlanResult } from '../../hooks/usePlans';
 import type { I18n } from '../../i18n/i18n';
+import type { TravelReply } from '../../store/travel';
 import type { Tone } from '../../theme/palettes';
 
 export const BAND_TONES: Record<Band, Tone> = { likely: 'success', tight: 'warning', unlikely: 'danger' };
@@ -10,6 +11,11 @@ export const BAND_TONES: Record<Band, Tone> = { likely: 'success', tight: 'warni
 export function getDisplayOdds(plan: Plan): Odds | null {
   if (plan.state === 'planned') return plan;
   return plan.state === 'cancelled' || plan.state === 'noConnection' ? { percent: 0, band: 'unlikely' } : null;
+}
+
+/** True if `travel` is a drive from the opposite side of the water. */
+export function isFarSide(travel: TravelReply | undefined): boolean {
+  return travel?.kind === 'drive' && travel.drive.farSide;
 }
 
 /** True if `leaveAt` is in the current minute or earlier. */

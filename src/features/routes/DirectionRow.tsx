@@ -1,11 +1,13 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { formatDepartureTime } from './departureDay';
 import { FavoriteButton } from './FavoriteButton';
 import type { DirectionSummary } from './useDirectionSummaries';
 import { useI18n } from '../../hooks/useI18n';
 import { joinAsSentence } from '../../i18n/join';
 import type { RoutesStackParams } from '../../lib/screenParams';
+import { useConnectionStore } from '../../store/connection';
 import { spacing } from '../../theme/tokens';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Row';
@@ -23,13 +25,15 @@ export function DirectionRow({
   now: Date;
 }) {
   const i18n = useI18n();
-  const { t, formatTime } = i18n;
+  const { t } = i18n;
+  const zone = useConnectionStore((state) => state.zone);
   const navigation = useNavigation<NavigationProp<RoutesStackParams>>();
   const [nextSailing] = upcoming;
   const badge = nextSailing && getStatusBadge(i18n, nextSailing, now);
 
   function formatStatus(): string {
-    if (nextSailing) return t('routes.next', { time: formatTime(nextSailing.scheduledDepart) });
+    if (nextSailing)
+      return t('routes.next', { time: formatDepartureTime(i18n, nextSailing.scheduledDepart, now, zone) });
     if (schedule.data) return t('sailings.noneLeft');
     return t(schedule.errorCode ? 'routes.noTimetable' : 'routes.loading');
   }

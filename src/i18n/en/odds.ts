@@ -15,6 +15,8 @@ export const odds = {
   notLive: 'Not live',
   goFor: 'Go for the %{time}',
   nextLikely: 'Next likely boat',
+  nextLikelyError: 'Next likely boat unavailable',
+  mode: { drive: 'Driving', transit: 'Walk-on, by transit' },
   locating: 'Finding your location…',
   calculating: 'Working out your odds…',
   changeStart: 'Change start point',
@@ -47,6 +49,7 @@ export const odds = {
   farSide: {
     title: 'You are across the water',
     body: 'This drive to %{terminal} goes the long way round the Sound.',
+    short: 'You are across the water: this drive goes the long way round the Sound',
   },
   approximate: {
     title: 'Your location is approximate',

@@ -4,6 +4,12 @@ export const routes = {
   star: 'Star %{direction}',
   unstar: 'Unstar %{direction}',
   next: 'Next %{time}',
+  departure: {
+    thisMorning: '%{time} this morning',
+    today: '%{time} today',
+    tomorrow: '%{time} tomorrow',
+    onDate: '%{time} on %{date}',
+  },
   loading: 'Loading…',
   noTimetable: 'Timetable unavailable',
   noLikelyBoat: 'No boat looks likely soon',

@@ -17,6 +17,8 @@ export const odds: typeof english = {
   notLive: 'Antiguo',
   goFor: 'Toma el barco de %{time}',
   nextLikely: 'Próximo barco probable',
+  nextLikelyError: 'Próximo barco probable no disponible',
+  mode: { drive: 'En auto', transit: 'Sin auto, en transporte' },
   locating: 'Buscando tu ubicación…',
   calculating: 'Calculando…',
   changeStart: 'Cambiar punto de partida',
@@ -50,6 +52,7 @@ export const odds: typeof english = {
   farSide: {
     title: 'Estás en la otra orilla',
     body: 'Este trayecto a %{terminal} da toda la vuelta al estrecho.',
+    short: 'Estás en la otra orilla: este trayecto da toda la vuelta al estrecho',
   },
   approximate: {
     title: 'Tu ubicación es aproximada',

@@ -6,6 +6,12 @@ export const routes: typeof english = {
   star: 'Marcar como favorita: %{direction}',
   unstar: 'Quitar de favoritas: %{direction}',
   next: 'Próximo %{time}',
+  departure: {
+    thisMorning: '%{time} (hoy)',
+    today: '%{time} (hoy)',
+    tomorrow: '%{time} (mañana)',
+    onDate: '%{time} (%{date})',
+  },
   loading: 'Cargando…',
   noTimetable: 'Horario no disponible',
   noLikelyBoat: 'Ningún barco parece probable por ahora',
