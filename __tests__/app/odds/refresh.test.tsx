@@ -51,6 +51,19 @@ test.each([
   expect(screen.getByLabelText(new RegExp(`^Leave by ${expectedTime}`))).toBeOnTheScreen();
 });
 
+test.each([
+  ['drive', 'getDriveTime'],
+  ['transit', 'getTransitOptions'],
+])('in %s mode, Refresh calls getSailings and %s', async (defaultMode, travelMethod) => {
+  const { feeds } = await renderDetail({ stored: { settings: { defaultMode } } });
+  feeds[travelMethod].mockClear();
+
+  await press('Refresh');
+
+  expect(feeds.getSailings).toHaveBeenCalledTimes(1);
+  expect(feeds[travelMethod]).toHaveBeenCalledTimes(1);
+});
+
 test('the position is sent at 3 decimals', async () => {
   const { feeds, setPosition } = await renderDetail();
 
