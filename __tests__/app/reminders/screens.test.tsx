@@ -82,6 +82,14 @@ describe('the Reminders tab', () => {
     expect(screen.getByText(/^Alert sent/)).toBeOnTheScreen();
   });
 
+  test('after midnight, a reminder for the coming service day reads "Today"', async () => {
+    const { id: sailingId, scheduledDepart } = TOMORROW_SAILING;
+
+    await openReminders({ reminders: [createReminder({ sailingId, scheduledDepart })], now: inMinutes(13 * 60) });
+
+    expect(screen.getByRole('button', { name: CARD })).toHaveAccessibleName(/Today, 2:00/);
+  });
+
   test('offline, a reminder expires by the clock', async () => {
     await openReminders({ isOnline: false, now: inMinutes(121) });
 

@@ -7,6 +7,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useServiceDate } from '../../hooks/useNow';
 import type { I18n } from '../../i18n/i18n';
 import { joinAsSentence, joinWithDots } from '../../i18n/join';
+import { useConnectionStore } from '../../store/connection';
 import { type UpdateFailure, useRemindersStore } from '../../store/reminders';
 import { spacing } from '../../theme/tokens';
 import { Badge, type BadgeProps } from '../../ui/Badge';
@@ -17,6 +18,7 @@ import { Text } from '../../ui/Text';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { LeaveByReadout } from '../odds/LeaveByReadout';
 import { BAND_TONES, formatLeaveEarly, isDue } from '../odds/planText';
+import { getCalendarDate } from '../routes/departureDay';
 import { describeDirection, formatDirection, formatRelativeDate } from '../sailings/sailingText';
 
 const STATE_BADGES: Record<ReminderState, Omit<BadgeProps, 'label'>> = {
@@ -59,7 +61,10 @@ export function ReminderSummary({ reminder, updateFailure, now, onPress }: Props
   const { t, formatTime } = i18n;
   const fetchedAt = useRemindersStore((store) => store.fetchedAt);
   const { date, direction } = getSailingKey(reminder);
-  const day = formatRelativeDate(i18n, date, useServiceDate(now));
+  const zone = useConnectionStore((store) => store.zone);
+  const serviceDate = useServiceDate(now);
+  // Between midnight and 03:00, the next service day is already "Today" to the rider.
+  const day = formatRelativeDate(i18n, date, date > serviceDate ? getCalendarDate(now, zone) : serviceDate);
   const boat = t('reminders.boat', { time: formatSailingTime(i18n, reminder.scheduledDepart) });
 
   const { state } = reminder;
