@@ -70,6 +70,12 @@ describe('a shown refusal', () => {
     expect(screen.queryByText(FAILURE)).toBeNull();
   });
 
+  test('stays while the position is unknown', async () => {
+    await app.setPosition(null);
+
+    expect(screen.getByText(FAILURE)).toBeOnTheScreen();
+  });
+
   test('stays after "Time to leave"', async () => {
     await app.advanceTime(66);
 

@@ -85,12 +85,13 @@ async function sendPatch(services: Services, reminderId: string, patch: Reminder
   }
 }
 
-/** A failed origin update is not retried after "Time to leave", but still applies while the rider is away. */
+/** A failed origin update is not retried after "Time to leave", but still applies until the rider returns. */
 function clearObsoleteFailure(liveReminder: LiveReminder): void {
   const { id } = liveReminder.reminder;
   const failure = useReminderSyncStore.getState().updateFailures[id];
-  const isStillAway = failure?.field === 'origin' && findMovedOrigin(liveReminder) !== null;
-  if (failure && !isStillAway) setUpdateFailure(id, null);
+  if (!failure) return;
+  const hasReturned = useLocationStore.getState().position !== null && findMovedOrigin(liveReminder) === null;
+  if (failure.field !== 'origin' || hasReturned) setUpdateFailure(id, null);
 }
 
 /**
