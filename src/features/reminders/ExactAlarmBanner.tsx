@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { useI18n } from '../../hooks/useI18n';
 import { useServices } from '../../services/services';
 import { useRemindersStore } from '../../store/reminders';
+import { spacing } from '../../theme/tokens';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
@@ -25,7 +28,7 @@ export function ExactAlarmBanner() {
     return (
       <Column>
         <InlineNote icon="alarm" label={t('reminders.exactAlarms.hint')} />
-        <Button variant="text" label={t('reminders.exactAlarms.action')} onPress={openSettings} />
+        <Button variant="text" label={t('reminders.exactAlarms.action')} onPress={openSettings} style={styles.link} />
       </Column>
     );
   }
@@ -39,3 +42,5 @@ export function ExactAlarmBanner() {
     />
   );
 }
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', paddingLeft: spacing.xl } });

@@ -15,7 +15,7 @@ export const odds = {
   notLive: 'Not live',
   goFor: 'Go for the %{time}',
   nextLikely: 'Next likely boat',
-  nextLikelyError: 'Next likely boat unavailable',
+  nextLikelyError: 'Later boats could not be checked',
   mode: { drive: 'Driving', transit: 'Walk-on, by transit' },
   locating: 'Finding your location…',
   calculating: 'Working out your odds…',

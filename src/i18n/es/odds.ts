@@ -17,7 +17,7 @@ export const odds: typeof english = {
   notLive: 'Antiguo',
   goFor: 'Toma el barco de %{time}',
   nextLikely: 'Próximo barco probable',
-  nextLikelyError: 'Próximo barco probable no disponible',
+  nextLikelyError: 'No se pudo buscar otro barco',
   mode: { drive: 'En auto', transit: 'Sin auto, en transporte' },
   locating: 'Buscando tu ubicación…',
   calculating: 'Calculando…',
