@@ -20,9 +20,13 @@ function replaceScheduled(id: string, replacements: ScheduledNotification[]): vo
   localStorage.setItem(SCHEDULE_STORAGE_KEY, JSON.stringify([...others, ...replacements]));
 }
 
-/** A notification schedule for the browser, and the banners that it fires. `?notifications=denied` denies permission. */
+/**
+ * A notification schedule for the browser, and the banners that it fires. `?notifications=denied` denies permission,
+ * and `?notifications=inexact` offers the exact-alarm setting of Android 14.
+ */
 export function createBrowserNotifications(clock: Clock): { notifications: Notifications; Banners: ComponentType } {
-  const hasPermission = new URLSearchParams(window.location.search).get('notifications') !== 'denied';
+  const variant = new URLSearchParams(window.location.search).get('notifications');
+  const hasPermission = variant !== 'denied';
   const useBanners = create<{ banners: LocalNotification[] }>(() => ({ banners: [] }));
   const arrivalListeners = new Set<() => void>();
   const tapListeners = new Set<(sailingId: string) => void>();
@@ -53,6 +57,8 @@ export function createBrowserNotifications(clock: Clock): { notifications: Notif
   const notifications: Notifications = {
     hasPermission: async () => hasPermission,
     requestPermission: async () => (hasPermission ? 'granted' : 'denied'),
+    openExactAlarmSettings:
+      variant === 'inexact' ? async () => alert('A phone opens its alarm settings here.') : undefined,
     scheduleNotification: async (notification, fireAt) =>
       replaceScheduled(notification.id, [{ ...notification, fireAtMs: fireAt.getTime() }]),
     presentNotification: async (notification) => showBanner(notification),

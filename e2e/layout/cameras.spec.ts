@@ -1,16 +1,15 @@
 import { defineLayoutTests } from './matrix';
-import { openTab } from '../support/fixtures';
+import { editReplies, openTab } from '../support/fixtures';
 
 const SEATTLE = 7;
 
 defineLayoutTests('Cameras', async ({ page, t, startApp, clickButton, checkState }) => {
   const app = await startApp();
   await page.route('**/cameras/9040/image*', (route) => route.fulfill({ status: 503 }));
-  await page.route('**/cameras', async (route) => {
-    const reply = await (await route.fetch()).json();
-    const cameras = reply.cameras.filter(({ terminalId }) => terminalId !== SEATTLE);
-    await route.fulfill({ json: { ...reply, cameras } });
-  });
+  await editReplies(page, '**/cameras', (reply) => ({
+    ...reply,
+    cameras: reply.cameras.filter(({ terminalId }) => terminalId !== SEATTLE),
+  }));
 
   await openTab(page, t('common.tabs.Cameras'));
   await checkState('cameras', t('cameras.imageError'));

@@ -2,6 +2,7 @@ import { defineLayoutTests } from './matrix';
 import { POULSBO } from '../../dev/fixtures/places';
 import { inMinutes } from '../../dev/fixtures/rows';
 import { scriptedFerries } from '../../dev/server/ferries';
+import { editReplies } from '../support/fixtures';
 
 const ferries = scriptedFerries({
   sailings: [{ at: inMinutes(60), spaces: 40 }],
@@ -15,10 +16,7 @@ defineLayoutTests('Loading and failures', async ({ page, t, startApp, clickButto
   await clickButton(/^1:00/);
   await checkState('detail-drive-error', t('odds.travelError.drive'));
 
-  await page.route('**/sailings?*', async (route) => {
-    const reply = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...reply, sailings: [] } });
-  });
+  await editReplies(page, '**/sailings?*', (reply) => ({ ...reply, sailings: [] }));
   await app.advanceTime(1);
   await checkState('detail-not-found', t('odds.notFound.title'));
 

@@ -1,7 +1,7 @@
 import { defineLayoutTests } from './matrix';
 import { inMinutes } from '../../dev/fixtures/rows';
 import { scriptedFerries } from '../../dev/server/ferries';
-import { openTab } from '../support/fixtures';
+import { editReplies, openTab } from '../support/fixtures';
 
 const WEST_SEATTLE = { lat: 47.561, lon: -122.387 };
 
@@ -19,9 +19,7 @@ function addWarnings(reply) {
 
 defineLayoutTests('Transit Leg', async ({ page, t, startApp, clickButton, checkState }) => {
   let editReply = addWarnings;
-  await page.route('**/transit?*', async (route) =>
-    route.fulfill({ json: editReply(await (await route.fetch()).json()) }),
-  );
+  await editReplies(page, '**/transit?*', (reply) => editReply(reply));
   const ferries = scriptedFerries({ sailings: [{ from: 7, to: 3, at: inMinutes(90) }] });
   const app = await startApp({ ferries, seed: ['transit'], position: WEST_SEATTLE });
   await clickButton(`${t('common.fromTo', { from: 'Seattle', to: 'Bainbridge' })},`);

@@ -17,6 +17,8 @@ export const test = base.extend({
       return session;
     });
 
+    // A route handler that is still fetching would fail the test when its server closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     for (const { server } of sessions) {
       const closing = server.close();
       const timer = setInterval(() => server.api.server.closeAllConnections(), 50);
@@ -53,4 +55,12 @@ export async function openSailingDetail(page, direction, time) {
   await getButton(page, new RegExp(`^${time}\\s`))
     .first()
     .click();
+}
+
+/** Passes the server's JSON replies to requests that match `url` through `editReply`. */
+export async function editReplies(page, url, editReply) {
+  await page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: editReply(await response.json()) });
+  });
 }

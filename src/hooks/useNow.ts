@@ -2,6 +2,7 @@ import { type Clock, offsetAt, serviceDateAt } from '@dockward/core';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useScreenTick } from './useScreenTick';
+import { getCalendarDate } from '../lib/calendarDate';
 import { useServices } from '../services/services';
 import { useConnectionStore } from '../store/connection';
 
@@ -22,4 +23,9 @@ export function useNow(): Date {
 /** The service date that contains `now`. */
 export function useServiceDate(now: Date): string {
   return useConnectionStore(({ zone }) => serviceDateAt(now, offsetAt(zone, now)));
+}
+
+/** The Pacific calendar date of `now`. */
+export function useCalendarDate(now: Date): string {
+  return useConnectionStore(({ zone }) => getCalendarDate(now, zone));
 }

@@ -13,7 +13,7 @@ export function useTravelMode(): TravelMode {
   return useTripStore((state) => state.mode) ?? defaultMode;
 }
 
-/** Restores the default mode when the service day changes. Runs while the caller is mounted, focused or not. */
+/** Restores the default mode when the service day changes. */
 export function useTravelModeExpiry(): void {
   const { clock } = useServices();
   useEffect(() => {

@@ -13,7 +13,7 @@ import { useI18n } from '../hooks/useI18n';
 import { useIsWide } from '../hooks/useIsWide';
 import { useNow } from '../hooks/useNow';
 import { useRefetchTravel } from '../hooks/useRefetchTravel';
-import { useTravelMode, useTravelModeExpiry } from '../hooks/useTravelMode';
+import { useTravelMode } from '../hooks/useTravelMode';
 import { useConnectionStore } from '../store/connection';
 import { useFavoritesStore } from '../store/favorites';
 import { Banner } from '../ui/Banner';
@@ -33,8 +33,6 @@ export function HomeScreen() {
   const mode = useTravelMode();
   const refetchTravel = useRefetchTravel();
   usePrefetchTomorrow();
-  // Home is the root of the first tab, so it stays mounted behind every other screen.
-  useTravelModeExpiry();
 
   const schedules = summaries.map(({ schedule }) => schedule);
   const statusSchedule = pickStatusSchedule(schedules, isOnline);

@@ -28,13 +28,13 @@ export function RemindersScreen() {
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   const isEmpty = reminders.length === 0;
-  const isFirstLoad = isEmpty && isLoading && fetchedAt === null && !errorCode;
+  const isListUnknown = isEmpty && fetchedAt === null && (isLoading || (isOnline && errorCode !== undefined));
   return (
     <Screen title={t('common.tabs.Reminders')} asOf={fetchedAt === null ? undefined : new Date(fetchedAt)}>
       <ScrollContent onRefresh={refetch}>
         {isOnline && <PanelError title={t('reminders.syncError')} feed={{ errorCode, isLoading, refetch }} />}
-        {isFirstLoad && <Skeleton height={190} />}
-        {isEmpty && !isFirstLoad && (
+        {isListUnknown && !errorCode && <Skeleton height={190} />}
+        {isEmpty && !isListUnknown && (
           <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
             <EmptyState icon="notifications-none" title={t('reminders.empty.title')} body={t('reminders.empty.body')}>
               <Button icon="directions-boat" label={t('reminders.empty.action')} onPress={openHome} />

@@ -42,7 +42,7 @@ export function SailingsScreen({ route, navigation }: NativeStackScreenProps<Rou
 
   const header = (
     <>
-      <DatePicker today={today} value={date} onChange={setSelectedDate} />
+      <DatePicker dates={dates} value={date} now={now} onChange={setSelectedDate} />
       <TravelModeControl value={mode} onChange={setTravelMode} />
       <ScheduleErrors schedule={schedule} />
       {nextSailing && <TravelNotice sailing={nextSailing} schedule={schedule} now={now} />}

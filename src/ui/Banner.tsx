@@ -45,5 +45,5 @@ export function Banner({ tone, icon, title, body, action }: Props) {
 
 const styles = StyleSheet.create({
   banner: { justifyContent: 'flex-end', borderRadius: radius.card, paddingHorizontal: spacing.md, paddingVertical: 10 },
-  message: { flexGrow: 1, flexBasis: 190, alignItems: 'flex-start' },
+  message: { flexGrow: 1, flexBasis: 190, minWidth: '55%', alignItems: 'flex-start' },
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, RefreshControl } from 'react-native';
 
 import { POULSBO } from '../../../dev/fixtures/places';
 import { aDrive, inMinutes } from '../../../dev/fixtures/rows';
@@ -62,6 +62,15 @@ test.each([
 
   expect(feeds.getSailings).toHaveBeenCalledTimes(1);
   expect(feeds[travelMethod]).toHaveBeenCalledTimes(1);
+});
+
+test('pulling Sailings to refresh requests the drive time', async () => {
+  const { feeds } = await renderDetail();
+  await press('Back');
+
+  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+
+  expect(feeds.getDriveTime).toHaveBeenCalledTimes(1);
 });
 
 test('the position is sent at 3 decimals', async () => {

@@ -57,3 +57,13 @@ test('the Reminders tab shows a skeleton, not the empty state, until the first l
   expect(countsWhileLoading).toEqual([1, 0]);
   expect(countStates()).toEqual([0, 1]);
 });
+
+test('the Reminders tab does not claim to be empty when the first list fails', async () => {
+  const listReminders = () => Promise.reject(new Error('unreachable'));
+  await renderReminderApp({ stored: { reminders: {} }, services: { reminders: { listReminders } } });
+
+  await openTab('Reminders');
+
+  expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
+  expect(screen.queryByText('No reminders')).toBeNull();
+});

@@ -11,6 +11,7 @@ import { useI18n } from '../../hooks/useI18n';
 import { useNow } from '../../hooks/useNow';
 import { usePlan } from '../../hooks/usePlans';
 import { getDirectionSailings, type Schedule } from '../../hooks/useSchedule';
+import { useIsLocationUnavailable } from '../../hooks/useStartPoint';
 import { setTravelMode } from '../../store/trip';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -40,7 +41,7 @@ interface Props {
   /** The service date of `sailing`. */
   date: string;
   schedule: Schedule;
-  /** Set when rendered beside the sailing list, which already has the mode control, bulletins and feed errors. */
+  /** Set when rendered beside the sailing list, which already has the mode control, bulletins and warnings. */
   isPane?: boolean;
 }
 
@@ -49,6 +50,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
   const { openMap } = useAppNavigation();
   const now = useNow();
   const result = usePlan(sailing, schedule, now);
+  const isLocationUnavailable = useIsLocationUnavailable();
   useSavePrediction(result);
   // False on the first render, so the odds paint before the content below the fold is rendered.
   const showsBelowFold = useDeferredValue(true, false);
@@ -74,7 +76,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
       {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
       {!isPane && <ApproximateLocationBanner />}
-      <TransitCoverageBanner travel={travel.data} />
+      {!isPane && <TransitCoverageBanner travel={travel.data} />}
       {upcoming.at(-1) === sailing && (
         <Banner tone="warning" icon="bedtime" title={t('odds.lastBoat.title')} body={t('odds.lastBoat.body')} />
       )}
@@ -84,7 +86,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
       )}
       {!isPane && <ScheduleErrors schedule={schedule} />}
       {plan.state !== 'travelUnknown' && <PanelError title={t(`odds.travelError.${mode}`)} feed={travel} />}
-      {isBoardable && <StartPointRow />}
+      {isBoardable && !(isPane && isLocationUnavailable) && <StartPointRow />}
       {isBoardable && !isPane && <TravelModeControl value={mode} onChange={setTravelMode} />}
     </>
   );

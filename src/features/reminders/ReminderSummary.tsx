@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { getSailingKey } from './reminderFields';
 import { formatSailingTime } from './reminderText';
 import { useI18n } from '../../hooks/useI18n';
-import { useServiceDate } from '../../hooks/useNow';
 import type { I18n } from '../../i18n/i18n';
 import { joinAsSentence, joinWithDots } from '../../i18n/join';
-import { useConnectionStore } from '../../store/connection';
 import { type UpdateFailure, useRemindersStore } from '../../store/reminders';
 import { spacing } from '../../theme/tokens';
 import { Badge, type BadgeProps } from '../../ui/Badge';
@@ -18,8 +16,8 @@ import { Text } from '../../ui/Text';
 import { TouchTarget } from '../../ui/TouchTarget';
 import { LeaveByReadout } from '../odds/LeaveByReadout';
 import { BAND_TONES, formatLeaveEarly, isDue } from '../odds/planText';
-import { getCalendarDate } from '../routes/departureDay';
-import { describeDirection, formatDirection, formatRelativeDate } from '../sailings/sailingText';
+import { describeDirection, formatDirection } from '../sailings/sailingText';
+import { useRelativeDate } from '../sailings/useRelativeDate';
 
 const STATE_BADGES: Record<ReminderState, Omit<BadgeProps, 'label'>> = {
   armed: { tone: 'accent', icon: 'notifications-active' },
@@ -61,10 +59,7 @@ export function ReminderSummary({ reminder, updateFailure, now, onPress }: Props
   const { t, formatTime } = i18n;
   const fetchedAt = useRemindersStore((store) => store.fetchedAt);
   const { date, direction } = getSailingKey(reminder);
-  const zone = useConnectionStore((store) => store.zone);
-  const serviceDate = useServiceDate(now);
-  // Between midnight and 03:00, the next service day is already "Today" to the rider.
-  const day = formatRelativeDate(i18n, date, date > serviceDate ? getCalendarDate(now, zone) : serviceDate);
+  const day = useRelativeDate(date, now);
   const boat = t('reminders.boat', { time: formatSailingTime(i18n, reminder.scheduledDepart) });
 
   const { state } = reminder;

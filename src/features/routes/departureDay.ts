@@ -1,11 +1,7 @@
-import { type Instant, offsetAt, serviceDateAt, shiftDate, toIso, wallClock, type Zone } from '@dockward/core';
+import { offsetAt, serviceDateAt, shiftDate, wallClock, type Zone } from '@dockward/core';
 
 import type { I18n } from '../../i18n/i18n';
-
-/** The Pacific date of `time`. From midnight to 03:00 it is one day after the service date. */
-export function getCalendarDate(time: Instant, zone: Zone): string {
-  return toIso(time, offsetAt(zone, time)).slice(0, 10);
-}
+import { getCalendarDate } from '../../lib/calendarDate';
 
 /** "5:05 AM" within the current service day. Outside it, adds the calendar day: "5:05 AM tomorrow". */
 export function formatDepartureTime(i18n: I18n, departAt: string, now: Date, zone: Zone): string {

@@ -1,17 +1,26 @@
-import { planningDates } from '@dockward/core';
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../hooks/useI18n';
+import { useCalendarDate } from '../../hooks/useNow';
 import { spacing } from '../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 
-export function DatePicker({ today, value, onChange }: { today: string; value: string; onChange(date: string): void }) {
+interface Props {
+  /** Service dates, as YYYY-MM-DD. */
+  dates: string[];
+  value: string;
+  now: Date;
+  onChange(date: string): void;
+}
+
+export function DatePicker({ dates, value, now, onChange }: Props) {
   const { t, formatWeekday, formatMonthDay } = useI18n();
+  const today = useCalendarDate(now);
   return (
     <View style={styles.edgeToEdge}>
       <ChipRow label={t('sailings.day')}>
-        {planningDates(today).map((date) => (
+        {dates.map((date) => (
           <Chip
             key={date}
             label={date === today ? t('common.today') : formatWeekday(date)}

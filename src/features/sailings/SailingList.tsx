@@ -1,4 +1,4 @@
-import { isPastSailing, type Sailing } from '@dockward/core';
+import { filterUpcoming, isPastSailing, type Sailing } from '@dockward/core';
 import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,13 +6,16 @@ import { StyleSheet } from 'react-native';
 import { SailingRow } from './SailingRow';
 import { useI18n } from '../../hooks/useI18n';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefetchTravel } from '../../hooks/useRefetchTravel';
 import type { Schedule } from '../../hooks/useSchedule';
+import { useTravelMode } from '../../hooks/useTravelMode';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
+import { getCandidateSailings } from '../odds/useFirstLikelyPlan';
 
 /** These rows render in the list header. FlashList needs several layout passes for its items, so those wait a frame. */
 const LEADING_ROW_COUNT = 2;
@@ -41,7 +44,11 @@ export function SailingList({
   onShowNextDay,
 }: Props) {
   const { t } = useI18n();
-  const pullToRefresh = usePullToRefresh(schedule.refetch);
+  const mode = useTravelMode();
+  const refetchTravel = useRefetchTravel();
+  const pullToRefresh = usePullToRefresh(() =>
+    Promise.all([schedule.refetch(), refetchTravel(getCandidateSailings(filterUpcoming(sailings, now), mode))]),
+  );
   const [showsPast, setShowsPast] = useState(false);
   const visibleSailings = showsPast ? sailings : sailings.filter((sailing) => !isPastSailing(sailing, now));
   const isFirstFrame = useDeferredValue(false, true);

@@ -6,7 +6,6 @@ import {
   type Sailing,
   getSailingStatus,
   isStale,
-  shiftDate,
 } from '@dockward/core';
 
 import type { I18n } from '../../i18n/i18n';
@@ -19,12 +18,6 @@ export function formatDirection({ from, to }: Direction): string {
 /** The screen-reader equivalent of `formatDirection`. */
 export function describeDirection({ t }: I18n, { from, to }: Direction): string {
   return t('common.fromTo', { from: from.shortName, to: to.shortName });
-}
-
-/** "Today", "Tomorrow" or "Fri, Jan 8". */
-export function formatRelativeDate({ t, formatDate }: I18n, date: string, today: string): string {
-  if (date === today) return t('common.today');
-  return date === shiftDate(today, 1) ? t('common.tomorrow') : formatDate(date);
 }
 
 /** Returns null for an upcoming sailing with no delay. */
