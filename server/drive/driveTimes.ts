@@ -46,8 +46,10 @@ export function createDriveTimes(roads: DatasetLoader<RoadNetwork>, feeds: Traff
 
       const terminal = terminalById(terminalId);
       const route = await network.getRoute(origin, terminal);
+      const snapshot = traffic.getSnapshot(now);
       return {
-        ...estimateDriveTime(route, traffic.getSnapshot(now), getTimeline(at, now)),
+        ...estimateDriveTime(route, snapshot, getTimeline(at, now)),
+        trafficOutage: snapshot.hasOutage,
         farSide: isFarSide(origin, terminal.entrance, route.distanceKm),
       };
     },

@@ -3,32 +3,22 @@ import { randomUUID } from 'node:crypto';
 import {
   coarsen,
   countSparePushes,
-  createEstimate,
   createReminderStatus,
   DEFAULT_BUFFER_MIN,
-  effectiveDeparture,
   epochMs,
   getReportedWindow,
   isLiveState,
   isPushReserved,
   MAX_LIVE_REMINDERS,
-  MAX_PUSHES_PER_DAY,
-  parseSailingId,
-  planningDates,
-  planTrip,
   type Point,
-  Refusal,
   type Reminder,
   type ReminderPatch,
   type ReminderRequest,
-  type Sailing,
-  getSailingStatus,
-  type TravelMode,
-  type TripEstimate,
 } from '@dockward/core';
 
 import { evaluateReminders, getDeviceUsage, isStatusOutdated, listOpenTargets } from './evaluate';
-import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord, ReminderSettings } from './records';
+import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord } from './records';
+import { createRefusal } from './refusals';
 import {
   findNotices,
   findReminders,
@@ -39,59 +29,8 @@ import {
   upsertReminder,
 } from './repository';
 import { serializeReminder } from './serialize';
-import { TIMED_OUT, waitWithTimeout } from './timeout';
-import { fetchTravel, LOOKUP_TIMEOUT_MS } from './travel';
+import { fetchTripPlan, getUpdatedEstimate } from './tripPlan';
 import { serviceDate } from '../pacific';
-import type { SailingBoard } from '../sailings';
-
-const REFUSAL_MESSAGES = {
-  not_found: 'No such reminder.',
-  unknown_sailing: 'No such sailing.',
-  sailing_cancelled: 'That sailing is cancelled.',
-  sailing_departed: 'That sailing has left, or its departure time has passed.',
-  no_cars: 'That sailing takes no cars.',
-  no_connection: 'No connection reaches the terminal in time.',
-  too_many_reminders: `A device can have ${MAX_LIVE_REMINDERS} live reminders. Delete one first.`,
-  too_many_pushes: `The device's ${MAX_PUSHES_PER_DAY} notifications for this service day are used or reserved.`,
-};
-
-function createRefusal(code: keyof typeof REFUSAL_MESSAGES): Refusal {
-  return new Refusal(code, REFUSAL_MESSAGES[code]);
-}
-
-function getArmableSailing(board: SailingBoard, sailingId: string, mode: TravelMode, now: Date): Sailing {
-  const sailing = board.getSailing(sailingId);
-  if (!sailing) {
-    const key = parseSailingId(sailingId);
-    const isTimetableMissing =
-      key && planningDates(serviceDate(now)).includes(key.date) && !board.getDay(key.direction.routeId, key.date);
-    if (isTimetableMissing)
-      throw new Refusal('unavailable', 'The timetable for that day has not loaded. Try again shortly.');
-    throw createRefusal('unknown_sailing');
-  }
-  const status = getSailingStatus(sailing, now);
-  if (status === 'cancelled') throw createRefusal('sailing_cancelled');
-  if (status === 'departed' || now > effectiveDeparture(sailing)) throw createRefusal('sailing_departed');
-  if (mode === 'drive' && !sailing.takesCars) throw createRefusal('no_cars');
-  return sailing;
-}
-
-/** Plans the trip on a fresh travel lookup, or rejects with the reason that it cannot be planned. */
-async function fetchEstimate(
-  context: ReminderContext,
-  sailingId: string,
-  settings: ReminderSettings & { origin: Point },
-): Promise<TripEstimate> {
-  const { mode, bufferMin } = settings;
-  const now = context.clock.now();
-  const sailing = getArmableSailing(context.board, sailingId, mode, now);
-  const travel = await waitWithTimeout(fetchTravel(context, sailing, settings, now), LOOKUP_TIMEOUT_MS);
-  if (travel === TIMED_OUT) throw new Refusal('unavailable', 'The travel time lookup timed out. Try again shortly.');
-
-  const plan = planTrip({ sailing, mode, travel, bufferMin }, now);
-  if (plan.state !== 'planned') throw createRefusal('no_connection');
-  return createEstimate({ sailing, mode }, plan);
-}
 
 function assertWithinLimits(device: DeviceRecord, { id, status, leadMin }: ReminderRecord, now: Date): void {
   const usage = getDeviceUsage(device, id, now);
@@ -138,21 +77,22 @@ export async function armReminder(
     // Without a channel the token is dropped, so that the phone schedules the notices instead of awaiting a push.
     pushToken: context.hasPushChannel ? (request.pushToken ?? null) : null,
   };
-  const estimate = await fetchEstimate(context, sailingId, settings);
+  const plan = await fetchTripPlan(context, sailingId, settings);
 
   const newId = randomUUID();
   const reminder = await saveReminder(context, deviceId, (reminders, now) => {
-    const status = createReminderStatus(estimate);
+    const status = createReminderStatus(plan.estimate);
     const existing = reminders.find((candidate) => candidate.sailingId === sailingId);
     if (!existing) return { ...settings, id: newId, deviceId, sailingId, createdAt: now, status, endedAt: null };
 
+    const estimate = getUpdatedEstimate(existing, plan, now);
     // The delivery path is fixed at first arming: a token can be replaced, but neither added nor removed.
     const keptToken = existing.pushToken && (settings.pushToken ?? existing.pushToken);
     return {
       ...existing,
       ...settings,
       pushToken: existing.endedAt ? settings.pushToken : keptToken,
-      status: { ...existing.status, estimate, reported: status.reported },
+      status: { ...existing.status, estimate, reported: getReportedWindow(estimate) },
       endedAt: null,
     };
   });
@@ -182,11 +122,13 @@ export async function updateReminder(
   const isRiderEdit = 'placeId' in fields || 'bufferMin' in fields || 'transitOption' in fields;
 
   const edited = { ...getLiveReminder(await findReminders(context.db, [deviceId]), id), ...changes };
-  const estimate = hasOrigin || isRiderEdit ? await fetchEstimate(context, edited.sailingId, edited) : null;
+  const plan = hasOrigin || isRiderEdit ? await fetchTripPlan(context, edited.sailingId, edited) : null;
 
-  return saveReminder(context, deviceId, (reminders) => {
-    const reminder = { ...getLiveReminder(reminders, id), ...changes };
-    if (!estimate) return reminder;
+  return saveReminder(context, deviceId, (reminders, now) => {
+    const existing = getLiveReminder(reminders, id);
+    const reminder = { ...existing, ...changes };
+    if (!plan) return reminder;
+    const estimate = getUpdatedEstimate(existing, plan, now);
     const reported = isRiderEdit ? getReportedWindow(estimate) : reminder.status.reported;
     return { ...reminder, status: { ...reminder.status, estimate, reported } };
   });

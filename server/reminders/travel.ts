@@ -21,7 +21,7 @@ export async function fetchTravel(
   now: Date,
 ): Promise<Travel> {
   if (mode === 'transit') {
-    const { options, expired } = await transit.findOptions(
+    const { options, expired, realtimeOutage } = await transit.findOptions(
       origin,
       sailing.departTerminalId,
       arrivalDeadline(sailing, mode),
@@ -30,7 +30,7 @@ export async function fetchTravel(
     if (options.length === 0 && expired.length > 0) {
       throw new Refusal('timetable_expired', `The timetable has expired for: ${expired.join(', ')}.`);
     }
-    return { kind: 'transit', options, chosen: transitOption };
+    return { kind: 'transit', options, chosen: transitOption, realtimeOutage };
   }
   const outlookStart = max([now, serviceDayStart(serviceDate(sailing.scheduledDepart))]);
   return { kind: 'drive', drive: await driveTimes.getDriveTime(origin, sailing.departTerminalId, outlookStart, now) };

@@ -31,8 +31,8 @@ export async function createTransit(
   async function loadVersion(versionDirectory: string): Promise<LoadedTimetable> {
     const timetable = await readTimetable(versionDirectory);
     const realtime = createRealtimePoller(timetable.sources);
-    // A replacement polls before it serves, or cancelled trips would return until the next poll. /health shows failures.
-    if (loader.getData()) await realtime.pollFeeds(clock.now()).catch(() => undefined);
+    // Polls before serving, or a restart or an import would bring cancelled trips back. /health shows failures.
+    await realtime.pollFeeds(clock.now()).catch(() => undefined);
     return { sources: timetable.sources, planner: createJourneyPlanner(timetable), realtime };
   }
 
@@ -48,7 +48,7 @@ export async function createTransit(
     const loaded = loader.getData();
     if (!loaded) throw new Refusal('not_imported', 'No timetable has been imported. Run import:transit.');
     const plan = loaded.planner.planJourneys(origin, terminalId, arriveBy, loaded.realtime.getSnapshot());
-    return { asOf: pacificIso(now), ...plan };
+    return { asOf: pacificIso(now), ...plan, realtimeOutage: loaded.realtime.hasUnreadFeed() };
   }
 
   const hasRemoteFeeds = () => loader.getData()?.sources.some(({ location }) => isUrl(location)) ?? false;

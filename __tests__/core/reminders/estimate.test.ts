@@ -26,6 +26,7 @@ describe('createEstimate', () => {
       delayMin: 30,
       cutoffMin: 20,
       travelMin: 20,
+      liveShare: 0.6,
       leaveBy: createUtcIso(120 + 30 - 20 - 20 - 10),
       leaveEarly: { at: createUtcIso(120 - 20 - 20 - 10), reason: 'mayRecover' },
       percent: 100,

@@ -7,6 +7,7 @@ export function createTestEstimate(fields = {}) {
     delayMin: 0,
     cutoffMin: 20,
     travelMin: 20,
+    liveShare: 0.6,
     leaveBy: inMinutes(70),
     leaveEarly: null,
     percent: 95,

@@ -160,6 +160,25 @@ describe('corridor times', () => {
   });
 });
 
+describe('trafficOutage', () => {
+  const EXPIRED = addMinutes(NIGHT, -11);
+
+  test.each([
+    [false, 'both feeds are current', {}],
+    [false, 'no corridor lies on the imported roads', { corridors: [createCorridor({ distanceKm: 12 })] }],
+    [true, 'the flow readings have expired', { readings: createReadings('heavy', EXPIRED) }],
+    [true, 'the corridor times have expired', { corridors: [createCorridor({ measuredAt: EXPIRED })] }],
+    [true, 'nothing has been fetched', { readings: [], corridors: [] }],
+  ])('is %s when %s', async (expected, _description, feeds) => {
+    const driveTime = await estimateOnce({
+      readings: createReadings('heavy'),
+      corridors: [createCorridor()],
+      ...feeds,
+    });
+    expect(driveTime.trafficOutage).toBe(expected);
+  });
+});
+
 describe('route cache', () => {
   test('origins that round to the same point share one search', async () => {
     const { router, getDriveTime } = await startDriveTimes();

@@ -42,6 +42,21 @@ describe('expiry', () => {
     ]);
   });
 
+  test('erases the transit line from the status and the notices', async () => {
+    const findRowsWithLine = () =>
+      server.queryRows(`
+        select from reminders where reminders::text like '%Poulsbo Express%'
+        union all select from notices where notices::text like '%Poulsbo Express%'`);
+    server.transit.options = [aBus(50, 70, 'Poulsbo Express')];
+    await server.armReminder({ mode: 'transit' });
+    await server.advanceMinutes(45);
+    expect(await findRowsWithLine()).toHaveLength(2);
+
+    await server.advanceMinutes(76);
+
+    expect(await findRowsWithLine()).toEqual([]);
+  });
+
   test('leaves no row after four days', async () => {
     await server.armReminder();
     await server.advanceMinutes(65);

@@ -108,6 +108,36 @@ test('a cancelled trip stays cancelled when a new import is loaded between polls
   expect(await transit.findSummaries('13:00')).toEqual([]);
 });
 
+describe('a cancelled trip', () => {
+  const CANCELLATION = encodeMessage([createUpdate([], { scheduleRelationship: 'CANCELED' })]);
+
+  test('stays cancelled after a restart, before any job has run', async () => {
+    const { dataDir } = await startWithMessage(CANCELLATION);
+
+    expect(await (await startTransit(dataDir)).findSummaries('13:00')).toEqual([]);
+  });
+
+  test.each([
+    [5, []],
+    [6, ['12:18 A 12:50']],
+  ])('followed after %i minutes by an empty message gives %j', async (minutes, expected) => {
+    const transit = await startWithMessage(CANCELLATION);
+
+    transit.setMessage(encodeMessage([], NOW_SEC + minutes * 60));
+    await transit.advanceTime(minutes);
+
+    expect(await transit.findSummaries('13:00')).toEqual(expected);
+  });
+});
+
+test.each([
+  ['has never been read', true, null],
+  ['has been read', false, encodeMessage([])],
+])('when a realtime feed %s, realtimeOutage is %s', async (_description, expected, message) => {
+  const transit = await startWithMessage(message);
+  expect((await transit.findOptions('13:00')).realtimeOutage).toBe(expected);
+});
+
 test('a new poll replaces a cached plan', async () => {
   const transit = await startWithMessage(encodeMessage([createDelay(2)]));
   expect(await transit.findSummaries('13:00')).toEqual(['12:18 A 12:52']);

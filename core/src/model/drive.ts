@@ -30,6 +30,8 @@ export const DriveTime = z.object({
   liveShare: z.number(),
   /** Trips that start later than this rest on typical traffic. */
   liveUntil: IsoTime.nullable(),
+  /** A traffic feed has no current data, so a jam may be missing from the times. */
+  trafficOutage: z.boolean().optional(),
   /** The road goes the long way round the Sound: the start is on the other side of the water. */
   farSide: z.boolean(),
 });

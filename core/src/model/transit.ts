@@ -65,5 +65,7 @@ export const TransitReply = z.object({
   expired: z.array(z.string()),
   /** False when no stop is within walking distance of the start point. */
   stopNearby: z.boolean().optional(),
+  /** A realtime feed has not been read yet, so `options` may include a cancelled trip. */
+  realtimeOutage: z.boolean().optional(),
 });
 export type TransitReply = z.infer<typeof TransitReply>;

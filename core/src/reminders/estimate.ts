@@ -5,7 +5,11 @@ import type { TransitOption } from '../model/transit';
 import { cutoffMin } from '../rules/departure';
 import { floorToMinute } from '../rules/leaveBy';
 import type { LeaveEarlyReason } from '../rules/leaveEarly';
-import { type Planned, planTrip, type Travel, type Trip } from '../rules/plan';
+import { getLiveShare, type Planned, planTrip, type Travel, type Trip } from '../rules/plan';
+import { epochMs } from '../time';
+
+/** Single sensors drop out all day. A route that keeps less than this fraction of its live share has an outage. */
+const MIN_LIVE_SHARE_RATIO = 0.5;
 
 /** The part of a plan that a reminder stores, in JSON-serialisable form. Times are ISO strings. */
 export interface TripEstimate {
@@ -13,6 +17,8 @@ export interface TripEstimate {
   delayMin: number;
   cutoffMin: number;
   travelMin: number;
+  /** The live share of the latest lookup that had lost no live data. */
+  liveShare: number;
   leaveBy: string;
   leaveEarly: { at: string; reason: LeaveEarlyReason } | null;
   percent: number;
@@ -46,6 +52,7 @@ export function createEstimate(trip: Pick<Trip, 'sailing' | 'mode'>, plan: Plann
   return {
     ...getSailingFields(trip),
     travelMin: plan.travelMin,
+    liveShare: plan.liveShare,
     leaveBy: plan.leaveBy.toISOString(),
     leaveEarly: leaveEarly && { at: leaveEarly.at.toISOString(), reason: leaveEarly.reason },
     percent: plan.percent,
@@ -56,11 +63,7 @@ export function createEstimate(trip: Pick<Trip, 'sailing' | 'mode'>, plan: Plann
   };
 }
 
-/**
- * Runs `planTrip` again for a reminder. `lookup` is null when none was made, and of kind `unknown` when it failed.
- * In both cases the travel time in `previous` is used.
- */
-export function evaluateTrip(
+function replanTrip(
   previous: TripEstimate,
   trip: Omit<Trip, 'travel'>,
   lookup: Travel | null,
@@ -90,10 +93,35 @@ export function evaluateTrip(
   if (!travel) {
     // Cached travel has neither the traffic outlook nor the earlier connections that these fields came from.
     estimate.connection = previous.connection;
+    estimate.liveShare = previous.liveShare;
     const isLeaveEarlyAhead = previous.leaveEarly && new Date(previous.leaveEarly.at) >= floorToMinute(now);
     if (isLeaveEarlyAhead && estimate.leaveBy === previous.leaveBy) estimate.leaveEarly = previous.leaveEarly;
   }
   return { estimate, sailingState: 'running' };
+}
+
+function hasLostLiveData(previous: TripEstimate, lookup: Travel): boolean {
+  if (lookup.kind === 'drive' && lookup.drive.trafficOutage) return previous.liveShare > 0;
+  return getLiveShare(lookup) < previous.liveShare * MIN_LIVE_SHARE_RATIO;
+}
+
+/**
+ * Runs `planTrip` again for a reminder. `lookup` is null when none was made, and of kind `unknown` when it failed.
+ * In both cases the travel time in `previous` is used. A lookup without the live data that `previous` had counts as
+ * failed if it would move the leave-by later.
+ */
+export function evaluateTrip(
+  previous: TripEstimate,
+  trip: Omit<Trip, 'travel'>,
+  lookup: Travel | null,
+  now: Date,
+): TripEvaluation {
+  const evaluation = replanTrip(previous, trip, lookup, now);
+  if (!lookup || !hasLostLiveData(previous, lookup)) return evaluation;
+
+  const lastKnown = replanTrip(previous, trip, { kind: 'unknown' }, now);
+  if (epochMs(evaluation.estimate.leaveBy) > epochMs(lastKnown.estimate.leaveBy)) return lastKnown;
+  return { ...evaluation, estimate: { ...evaluation.estimate, liveShare: previous.liveShare } };
 }
 
 /** Keeps the last known estimate while the board does not have the sailing. */

@@ -32,7 +32,7 @@ export type Travel =
   /** Fallback from a stored prediction, used when no route can be fetched. */
   | ({ kind: 'cached' } & Pick<Prediction, 'travelMin' | 'leaveBy'>)
   | { kind: 'drive'; drive: DriveTime }
-  | { kind: 'transit'; options: readonly TransitOption[]; chosen: TransitOption | null };
+  | { kind: 'transit'; options: readonly TransitOption[]; chosen: TransitOption | null; realtimeOutage?: boolean };
 
 export interface Trip {
   sailing: Sailing;
@@ -53,12 +53,19 @@ export interface Planned extends Approach, Odds, TravelTiming {
   leaveEarly: LeaveEarly | null;
   /** A driver's odds with no count behind them. */
   timeOnly: boolean;
+  liveShare: number;
 }
 
 export type Plan =
   | Planned
   | { state: 'cancelled' | 'departed' | 'noCars' | 'needsStart' | 'travelUnknown' | 'noConnection' }
   | { state: 'noRoute'; code: NoRouteCode };
+
+/** The share of `travel` that live data covers, from 0 to 1. */
+export function getLiveShare(travel: Travel): number {
+  if (travel.kind === 'drive') return travel.drive.liveShare;
+  return travel.kind === 'transit' && !travel.realtimeOutage ? 1 : 0;
+}
 
 function getDriveTiming(drive: DriveTime, deadline: Date, bufferMin: number, now: Date): TravelTiming {
   const travelMin = driveMinutes(drive, subMinutes(deadline, bufferMin), now);
@@ -113,6 +120,7 @@ export function planTrip({ sailing, mode, travel, bufferMin }: Trip, now: Date):
     ...currentOdds(approach, now),
     leaveEarly: leaveEarly({ sailing, mode, approach, leaveBy: timing.leaveBy, setOffFor }, now),
     timeOnly: isDriving && !approach.deck,
+    liveShare: getLiveShare(travel),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { SourceStatus } from '@dockward/core';
 
 import { resolveHeadings } from './sensors';
-import { createTrafficSnapshot, type RoutedCorridor, type TrafficSnapshot } from './snapshot';
+import { createTrafficSnapshot, isCurrent, type RoutedCorridor, type TrafficSnapshot } from './snapshot';
 import type { Job } from '../../jobs';
 import type { CorridorTime, FlowReading, TrafficFeeds } from '../../operator/traffic';
 import { createSource } from '../../source';
@@ -14,11 +14,16 @@ const CORRIDOR_ROUTING_INTERVAL_MS = 2_000;
 /** A snapshot is rebuilt this often even without new data, so that readings expire while a feed is down. */
 const SNAPSHOT_TTL_MS = 30_000;
 
+interface MonitoredSnapshot extends TrafficSnapshot {
+  /** True when either feed has no current data, as before its first poll. */
+  hasOutage: boolean;
+}
+
 export interface TrafficMonitor {
   jobs: Job[];
   getStatuses(): Record<string, SourceStatus>;
   /** Uses only what the jobs have fetched. */
-  getSnapshot(now: Date): TrafficSnapshot;
+  getSnapshot(now: Date): MonitoredSnapshot;
 }
 
 export function createTrafficMonitor(feeds: TrafficFeeds, getNetwork: () => RoadNetwork | null): TrafficMonitor {
@@ -27,7 +32,7 @@ export function createTrafficMonitor(feeds: TrafficFeeds, getNetwork: () => Road
   let readings: FlowReading[] = [];
   let corridorTimes: CorridorTime[] = [];
   let routed: { network: RoadNetwork; corridorTimes: CorridorTime[]; corridors: RoutedCorridor[] } | null = null;
-  let cached: { createdMs: number; snapshot: TrafficSnapshot } | null = null;
+  let cached: { createdMs: number; snapshot: MonitoredSnapshot } | null = null;
 
   async function pollFlow(now: Date): Promise<void> {
     try {
@@ -55,6 +60,12 @@ export function createTrafficMonitor(feeds: TrafficFeeds, getNetwork: () => Road
     cached = null;
   }
 
+  function createSnapshot(now: Date): MonitoredSnapshot {
+    const hasFlow = readings.some((reading) => isCurrent(reading, now));
+    const hasCorridors = routed?.corridorTimes.some((corridor) => isCurrent(corridor, now));
+    return { ...createTrafficSnapshot(readings, routed?.corridors ?? [], now), hasOutage: !hasFlow || !hasCorridors };
+  }
+
   return {
     jobs: [
       { name: 'traffic flow', everyMs: FLOW_POLL_INTERVAL_MS, run: pollFlow },
@@ -65,7 +76,7 @@ export function createTrafficMonitor(feeds: TrafficFeeds, getNetwork: () => Road
     getSnapshot(now) {
       // An earlier `now` reuses the snapshot: a long reminder sweep interleaves with riders' requests.
       if (!cached || now.getTime() - cached.createdMs >= SNAPSHOT_TTL_MS) {
-        cached = { createdMs: now.getTime(), snapshot: createTrafficSnapshot(readings, routed?.corridors ?? [], now) };
+        cached = { createdMs: now.getTime(), snapshot: createSnapshot(now) };
       }
       return cached.snapshot;
     },

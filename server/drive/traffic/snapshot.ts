@@ -27,7 +27,7 @@ export interface TrafficSnapshot {
   getLiveMinutes(segment: HighwaySegment): number | null;
 }
 
-function isCurrent({ measuredAt }: FlowReading | CorridorTime, now: Date): boolean {
+export function isCurrent({ measuredAt }: FlowReading | CorridorTime, now: Date): boolean {
   return Math.abs(minutesBetween(measuredAt, now)) <= MAX_READING_AGE_MIN;
 }
 

@@ -17,6 +17,8 @@ export interface RealtimePoller {
   /** Reads every realtime address. One that fails keeps its previous updates, and the call rejects. */
   pollFeeds(now: Date): Promise<void>;
   getSnapshot(): RealtimeSnapshot;
+  /** Whether some realtime address has yet to be read successfully. */
+  hasUnreadFeed(): boolean;
   getStatuses(): Record<string, SourceStatus>;
 }
 
@@ -27,10 +29,19 @@ export function createRealtimePoller(sources: readonly ImportedSource[]): Realti
   const latestByFeed = new Map<Feed, { updates: FeedUpdates; createdAt: Date }>();
   let snapshot = NO_UPDATES;
 
+  function hasLiveUpdates(feed: Feed, now: Date): boolean {
+    const latest = latestByFeed.get(feed);
+    return latest !== undefined && latest.updates.runs.size > 0 && !isStale(latest.createdAt, now);
+  }
+
+  /** A message that suddenly has no updates is a failed poll until the previous updates are stale. */
   async function readEndpoint(url: string, feeds: readonly Feed[], now: Date): Promise<void> {
     const message = decodeTripUpdates(await downloadBytes(url, DOWNLOAD_LIMITS));
     const createdAt = message.createdAt && message.createdAt < now ? message.createdAt : now;
     if (isStale(createdAt, now)) throw new Error(`${formatLocation(url)}: last updated ${createdAt.toISOString()}.`);
+    if (message.updates.length === 0 && feeds.some((feed) => hasLiveUpdates(feed, now))) {
+      throw new Error(`${formatLocation(url)}: the message has no trip updates.`);
+    }
     for (const feed of feeds)
       latestByFeed.set(feed, { updates: matchTripUpdates(feed, message.updates, now), createdAt });
   }
@@ -54,6 +65,7 @@ export function createRealtimePoller(sources: readonly ImportedSource[]): Realti
       if (failures.length > 0) throw new Error(failures.join(' '));
     },
     getSnapshot: () => snapshot,
+    hasUnreadFeed: () => endpoints.some(({ health }) => health.status().fetchedAt === null),
     getStatuses: () =>
       Object.fromEntries(
         endpoints.map(({ feeds, health }) => [`transitRealtime:${feeds.at(-1)?.agencies.join(', ')}`, health.status()]),
