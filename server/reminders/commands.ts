@@ -10,14 +10,16 @@ import {
   isLiveState,
   isPushReserved,
   MAX_LIVE_REMINDERS,
+  metresBetween,
   type Point,
+  rearmForNewTrip,
   type Reminder,
   type ReminderPatch,
   type ReminderRequest,
 } from '@dockward/core';
 
 import { evaluateReminders, getDeviceUsage, isStatusOutdated, listOpenTargets } from './evaluate';
-import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord } from './records';
+import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord, ReminderSettings } from './records';
 import { createRefusal } from './refusals';
 import {
   findNotices,
@@ -31,6 +33,24 @@ import {
 import { serializeReminder } from './serialize';
 import { fetchTripPlan, getUpdatedEstimate } from './tripPlan';
 import { serviceDate } from '../pacific';
+
+/** Origins this close are one start point, so that a retry from a newer position fix is not a new trip. */
+const SAME_ORIGIN_RADIUS_M = 500;
+
+function isSameTrip(first: ReminderSettings, second: ReminderSettings): boolean {
+  const hasMoved = first.origin && second.origin && metresBetween(first.origin, second.origin) > SAME_ORIGIN_RADIUS_M;
+  return (
+    !hasMoved &&
+    first.mode === second.mode &&
+    first.placeId === second.placeId &&
+    first.transitOption?.id === second.transitOption?.id
+  );
+}
+
+function rearmIfTripChanged(existing: ReminderRecord, updated: ReminderRecord, now: Date): ReminderRecord {
+  if (isSameTrip(existing, updated)) return updated;
+  return { ...updated, status: rearmForNewTrip(updated.status, updated.leadMin, now) };
+}
 
 function assertWithinLimits(device: DeviceRecord, { id, status, leadMin }: ReminderRecord, now: Date): void {
   const usage = getDeviceUsage(device, id, now);
@@ -88,13 +108,14 @@ export async function armReminder(
     const estimate = getUpdatedEstimate(existing, plan, now);
     // The delivery path is fixed at first arming: a token can be replaced, but neither added nor removed.
     const keptToken = existing.pushToken && (settings.pushToken ?? existing.pushToken);
-    return {
+    const updated = {
       ...existing,
       ...settings,
       pushToken: existing.endedAt ? settings.pushToken : keptToken,
       status: { ...existing.status, estimate, reported: getReportedWindow(estimate) },
       endedAt: null,
     };
+    return rearmIfTripChanged(existing, updated, now);
   });
   return { reminder, isNew: reminder.id === newId };
 }
@@ -119,7 +140,8 @@ export async function updateReminder(
     ? { transitOption: null, ...fields, origin: coarsen({ lat: originLat, lon: originLon }) }
     : fields;
   // The app sends an origin alone when it follows the rider's location. That still warrants "Window changed".
-  const isRiderEdit = 'placeId' in fields || 'bufferMin' in fields || 'transitOption' in fields;
+  const isTripChoice = 'placeId' in fields || 'transitOption' in fields;
+  const isRiderEdit = isTripChoice || 'bufferMin' in fields;
 
   const edited = { ...getLiveReminder(await findReminders(context.db, [deviceId]), id), ...changes };
   const plan = hasOrigin || isRiderEdit ? await fetchTripPlan(context, edited.sailingId, edited) : null;
@@ -130,7 +152,8 @@ export async function updateReminder(
     if (!plan) return reminder;
     const estimate = getUpdatedEstimate(existing, plan, now);
     const reported = isRiderEdit ? getReportedWindow(estimate) : reminder.status.reported;
-    return { ...reminder, status: { ...reminder.status, estimate, reported } };
+    const updated = { ...reminder, status: { ...reminder.status, estimate, reported } };
+    return isTripChoice ? rearmIfTripChanged(existing, updated, now) : updated;
   });
 }
 

@@ -87,7 +87,7 @@ export function createOutbox({ db, clock, log }: ReminderContext, channel: PushC
   async function sendNotice(notice: ClaimedNotice): Promise<void> {
     const { reminderId, kind, sequence, sailingId, pushToken } = notice;
     const outcome: Outcome = { reminderId, kind, sequence, sentAt: null, nextAttemptAt: null };
-    if (pushToken !== null && isNoticeRelevant(notice.status, kind, notice.issuedAt, clock.now())) {
+    if (pushToken !== null && isNoticeRelevant(notice.status, notice, clock.now())) {
       try {
         await channel.send(pushToken, notice.title, notice.body, { sailingId, noticeId: formatNoticeId(notice) });
         outcome.sentAt = clock.now();

@@ -43,9 +43,7 @@ export function serializeReminder(
   const recordedNotices = notices
     .filter(({ reminderId }) => reminderId === reminder.id)
     .sort(compareNotices)
-    .map((notice) =>
-      serializeNotice(notice, isNoticeRelevant(status, notice.kind, notice.issuedAt, now) ? 'issued' : 'obsolete'),
-    );
+    .map((notice) => serializeNotice(notice, isNoticeRelevant(status, notice, now) ? 'issued' : 'obsolete'));
   const upcomingNotices = projectNotices(board, device, reminder, now).map((notice) =>
     serializeNotice(notice, 'upcoming'),
   );

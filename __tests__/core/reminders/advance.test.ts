@@ -7,7 +7,7 @@ import {
 } from '@dockward/core';
 import fc from 'fast-check';
 
-import { createTestEstimate } from './fixtures';
+import { createTestEstimate, createTestNotice } from './fixtures';
 import { inMinutes } from '../../../dev/fixtures/rows';
 
 const getTime = (minute) => new Date(inMinutes(minute));
@@ -229,13 +229,13 @@ describe('cancellation', () => {
   test('makes an unsent "Time to leave" irrelevant', () => {
     const { status } = runSteps([{ minute: 65 }, cancelAt(66)]);
 
-    expect(isNoticeRelevant(status, 'timeToLeave', getTime(65), getTime(67))).toBe(false);
+    expect(isNoticeRelevant(status, createTestNotice('timeToLeave', 65), getTime(67))).toBe(false);
   });
 
   test('an unsent one is irrelevant after its reversal', () => {
     const { status } = runSteps([cancelAt(2), { minute: 4 }]);
 
-    expect(isNoticeRelevant(status, 'cancelled', getTime(2), getTime(5))).toBe(false);
+    expect(isNoticeRelevant(status, createTestNotice('cancelled', 2), getTime(5))).toBe(false);
   });
 });
 

@@ -18,3 +18,7 @@ export function createTestEstimate(fields = {}) {
     ...fields,
   };
 }
+
+export function createTestNotice(kind, minute, sequence = 1) {
+  return { kind, sequence, issuedAt: new Date(inMinutes(minute)) };
+}

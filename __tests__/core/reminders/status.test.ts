@@ -1,6 +1,13 @@
-import { createReminderStatus, getNextDueTime, isNoticeRelevant, isPushReserved } from '@dockward/core';
+import {
+  advanceReminder,
+  createReminderStatus,
+  getNextDueTime,
+  isNoticeRelevant,
+  isPushReserved,
+  rearmForNewTrip,
+} from '@dockward/core';
 
-import { createTestEstimate } from './fixtures';
+import { createTestEstimate, createTestNotice } from './fixtures';
 import { inMinutes } from '../../../dev/fixtures/rows';
 import { createTime } from '../../support/plans';
 
@@ -39,7 +46,9 @@ describe('an undelivered notice', () => {
     ['cancelled', 'cancelled', true],
     ['cancelledAgain', 'cancelled', true],
   ])('of kind %s in state %s: relevant is %s', (kind, state, expected) => {
-    expect(isNoticeRelevant(createStatus(state, [kind, 65]), kind, createTime(65), createTime(66))).toBe(expected);
+    expect(isNoticeRelevant(createStatus(state, [kind, 65]), createTestNotice(kind, 65), createTime(66))).toBe(
+      expected,
+    );
   });
 
   test.each([
@@ -48,7 +57,7 @@ describe('an undelivered notice', () => {
   ])('for a departure at minute 120, at minute %i: relevant is %s', (minute, expected) => {
     const status = createStatus('notified', ['timeToLeave', 65]);
 
-    expect(isNoticeRelevant(status, 'timeToLeave', createTime(65), createTime(minute))).toBe(expected);
+    expect(isNoticeRelevant(status, createTestNotice('timeToLeave', 65), createTime(minute))).toBe(expected);
   });
 
   test.each([
@@ -64,6 +73,54 @@ describe('an undelivered notice', () => {
   ])('of kind %s, followed by %s, in state %s: relevant is %s', (kind, laterKind, state, expected) => {
     const status = createStatus(state, [kind, 50], [laterKind, 65]);
 
-    expect(isNoticeRelevant(status, kind, createTime(50), createTime(70))).toBe(expected);
+    expect(isNoticeRelevant(status, createTestNotice(kind, 50), createTime(70))).toBe(expected);
+  });
+});
+
+describe('rearmForNewTrip', () => {
+  const NOTIFIED = createStatus('notified', ['timeToLeave', 40]);
+  const rearmStatus = (status) => rearmForNewTrip(status, 5, createTime(64));
+
+  test('changes nothing once the new due time has come', () => {
+    expect(rearmForNewTrip(NOTIFIED, 5, createTime(65))).toBe(NOTIFIED);
+  });
+
+  test.each([
+    ['notified', 'armed'],
+    ['cancelled', 'cancelled'],
+  ])('takes the state %s to %s', (state, expected) => {
+    expect(rearmStatus({ ...NOTIFIED, state }).state).toBe(expected);
+  });
+
+  test.each([
+    ['issued', NOTIFIED],
+    ['not issued', createStatus('armed')],
+  ])('gives the next "Time to leave" sequence 2 when the first was %s', (_description, previous) => {
+    const status = rearmStatus(previous);
+    const evaluation = { estimate: status.estimate, sailingState: 'running' };
+    const usage = { pushCount: 1, otherReservedCount: 0, otherLiveCount: 0, serviceDayEnd: createTime(900) };
+
+    const { events } = advanceReminder({ status, leadMin: 5 }, evaluation, usage, createTime(65));
+
+    expect(events).toMatchObject([{ kind: 'timeToLeave', sequence: 2 }]);
+  });
+
+  test.each([
+    ['timeToLeave', 1, false],
+    ['timeToLeave', 2, true],
+    ['windowChanged', 1, true],
+  ])('leaves an undelivered %s of sequence %i relevant: %s', (kind, sequence, expected) => {
+    expect(isNoticeRelevant(rearmStatus(NOTIFIED), createTestNotice(kind, 65, sequence), createTime(66))).toBe(
+      expected,
+    );
+  });
+
+  test.each([
+    ['leaveEarly', true],
+    ['timeToLeave', false],
+  ])('after a leave-early time carried by %s, leaveEarlyReported is %s', (kind, expected) => {
+    const status = { ...createStatus('armed', [kind, 40]), leaveEarlyReported: true };
+
+    expect(rearmStatus(status).leaveEarlyReported).toBe(expected);
   });
 });

@@ -4,6 +4,7 @@ import {
   getLeaveEarlyDue,
   getReportedWindow,
   getTimeToLeaveDue,
+  hasIssuedTimeToLeave,
   hasReminderEnded,
   isCancellationNotice,
   type NoticeKey,
@@ -70,7 +71,7 @@ function getNextState(
   if (isLiveState(status.state)) return status.state;
 
   // A cancellation or a reported departure was reversed. The reminder is re-armed once the device's limits allow.
-  const state = countNotices(status, 'timeToLeave') > 0 ? 'notified' : 'armed';
+  const state = hasIssuedTimeToLeave(status) ? 'notified' : 'armed';
   const isWithinLimits =
     usage.otherLiveCount < MAX_LIVE_REMINDERS && countSparePushes({ ...status, state }, leadMin, usage) >= 0;
   return isWithinLimits ? state : status.state;
@@ -159,7 +160,7 @@ export function advanceReminder(
 
     const event: NoticeEvent = {
       kind,
-      sequence: countNotices(status, kind) + 1,
+      sequence: kind === 'timeToLeave' ? status.timeToLeaveSequence : countNotices(status, kind) + 1,
       at: now,
       estimate: status.estimate,
       changedFrom: hasWindowChanged(status, now) ? status.reported : null,

@@ -7,7 +7,7 @@ import { epochMs } from '../time';
 /** The fields of an estimate that "Window changed" compares. */
 export type ReportedWindow = Pick<TripEstimate, 'leaveBy' | 'delayMin' | 'cutoffMin' | 'travelMin' | 'obstacle'>;
 
-/** Identifies a notice within its reminder. `sequence` counts from 1 for each kind. */
+/** Identifies a notice within its reminder. `sequence` increases from 1 for each kind. */
 export interface NoticeKey {
   kind: NoticeKind;
   sequence: number;
@@ -21,6 +21,8 @@ export interface ReminderStatus {
   reported: ReportedWindow;
   /** Whether "Leave early" or "Time to leave" has carried a leave-early time. */
   leaveEarlyReported: boolean;
+  /** The sequence number of the current trip's "Time to leave", whether issued or owed. */
+  timeToLeaveSequence: number;
   /** Issued notices, oldest first. */
   history: (NoticeKey & { at: string })[];
 }
@@ -30,16 +32,41 @@ export function getReportedWindow({ leaveBy, delayMin, cutoffMin, travelMin, obs
 }
 
 export function createReminderStatus(estimate: TripEstimate): ReminderStatus {
-  return { state: 'armed', estimate, reported: getReportedWindow(estimate), leaveEarlyReported: false, history: [] };
+  return {
+    state: 'armed',
+    estimate,
+    reported: getReportedWindow(estimate),
+    leaveEarlyReported: false,
+    timeToLeaveSequence: 1,
+    history: [],
+  };
 }
 
 export function countNotices({ history }: ReminderStatus, kind: NoticeKind): number {
   return history.filter((notice) => notice.kind === kind).length;
 }
 
+export function hasIssuedTimeToLeave({ history, timeToLeaveSequence }: ReminderStatus): boolean {
+  return history.some(({ kind, sequence }) => kind === 'timeToLeave' && sequence === timeToLeaveSequence);
+}
+
+/**
+ * Owes a new "Time to leave" for the different trip in `status.estimate`, if its due time is ahead. The sequence
+ * advances even when the previous notice was not issued, because the phone may have fired it from its own schedule.
+ */
+export function rearmForNewTrip(status: ReminderStatus, leadMin: number, now: Date): ReminderStatus {
+  if (subMinutes(status.estimate.leaveBy, leadMin) <= now) return status;
+  return {
+    ...status,
+    state: isLiveState(status.state) ? 'armed' : status.state,
+    leaveEarlyReported: countNotices(status, 'leaveEarly') > 0,
+    timeToLeaveSequence: status.timeToLeaveSequence + 1,
+  };
+}
+
 /** When "Time to leave" is due, or null when it is not owed. */
 export function getTimeToLeaveDue(status: ReminderStatus, leadMin: number): Date | null {
-  const isOwed = isLiveState(status.state) && countNotices(status, 'timeToLeave') === 0;
+  const isOwed = isLiveState(status.state) && !hasIssuedTimeToLeave(status);
   return isOwed ? subMinutes(status.estimate.leaveBy, leadMin) : null;
 }
 
@@ -79,8 +106,13 @@ export function isCancellationNotice(kind: NoticeKind | undefined): boolean {
 }
 
 /** Whether an issued notice that has not reached the rider should still be delivered at `now`. */
-export function isNoticeRelevant(status: ReminderStatus, kind: NoticeKind, issuedAt: Date, now: Date): boolean {
+export function isNoticeRelevant(
+  status: ReminderStatus,
+  { kind, sequence, issuedAt }: NoticeKey & { issuedAt: Date },
+  now: Date,
+): boolean {
   if (status.state === 'expired' || hasReminderEnded(status, now)) return false;
+  if (kind === 'timeToLeave' && sequence !== status.timeToLeaveSequence) return false;
   if (isCancellationNotice(kind) !== (status.state === 'cancelled')) return false;
   return !status.history.some(
     (later) => epochMs(later.at) > issuedAt.getTime() && SUPERSEDED_BY[kind].includes(later.kind),
