@@ -30,6 +30,7 @@ export * from './rules/plan';
 export * from './rules/space';
 export * from './rules/spaceSeries';
 export * from './rules/tracking';
+export * from './rules/transitLookup';
 
 export * from './reminders/advance';
 export * from './reminders/estimate';

@@ -1,4 +1,4 @@
-import { arrivalDeadline, type Point, Refusal, type Sailing, type Travel } from '@dockward/core';
+import { collectTransitOptions, type Point, Refusal, type Sailing, type Travel } from '@dockward/core';
 import { max } from 'date-fns/max';
 
 import type { ReminderSettings, ReminderSources } from './records';
@@ -21,11 +21,8 @@ export async function fetchTravel(
   now: Date,
 ): Promise<Travel> {
   if (mode === 'transit') {
-    const { options, expired, realtimeOutage } = await transit.findOptions(
-      origin,
-      sailing.departTerminalId,
-      arrivalDeadline(sailing, mode),
-      now,
+    const { options, expired, realtimeOutage } = await collectTransitOptions(sailing, (arriveBy) =>
+      transit.findOptions(origin, sailing.departTerminalId, arriveBy, now),
     );
     if (options.length === 0 && expired.length > 0) {
       throw new Refusal('timetable_expired', `The timetable has expired for: ${expired.join(', ')}.`);

@@ -1,5 +1,5 @@
 import {
-  arrivalDeadline,
+  collectTransitOptions,
   inRegion,
   isNoRouteCode,
   offsetOf,
@@ -35,15 +35,13 @@ function createDriveRequest(feeds: Feeds, { sailing, origin, today }: TravelQuer
 }
 
 function createTransitRequest(feeds: Feeds, { sailing, origin }: TravelQuery): FeedRequest<TravelReply> {
+  function fetchOptions(deadline: Date) {
+    const arriveBy = toIso(deadline, offsetOf(sailing.scheduledDepart));
+    return feeds.getTransitOptions({ from: origin, to: sailing.departTerminalId, arriveBy });
+  }
   return {
     key: `transit|${origin.lat},${origin.lon}|${sailing.id}`,
-    async fetchData() {
-      const arriveBy = toIso(arrivalDeadline(sailing, 'transit'), offsetOf(sailing.scheduledDepart));
-      return {
-        kind: 'transit',
-        ...(await feeds.getTransitOptions({ from: origin, to: sailing.departTerminalId, arriveBy })),
-      };
-    },
+    fetchData: async () => ({ kind: 'transit', ...(await collectTransitOptions(sailing, fetchOptions)) }),
   };
 }
 

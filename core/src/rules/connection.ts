@@ -36,11 +36,15 @@ export function openConnections(options: readonly TransitOption[], deadline: Dat
     .sort((a, b) => epochMs(b.departAt) - epochMs(a.departAt));
 }
 
-/** A delay moves the deadline, and later options can then push a choice that still runs off the planner's list. */
+/**
+ * A delay moves the deadline, and later options can then push a choice that still runs off the planner's list.
+ * `options` may join the lists for two deadlines, so the choice can lie between them or before both.
+ */
 function isPushedOffList(chosen: TransitOption, options: readonly TransitOption[]): boolean {
+  if (options.some(({ id }) => id === chosen.id)) return false;
   const rides = options.filter(({ mode }) => mode !== 'walk');
-  const isLater = ({ id, departAt }: TransitOption) => id !== chosen.id && epochMs(departAt) > epochMs(chosen.departAt);
-  return rides.length >= MAX_RIDE_OPTIONS && rides.every(isLater);
+  const laterCount = rides.filter(({ departAt }) => epochMs(departAt) > epochMs(chosen.departAt)).length;
+  return laterCount === MAX_RIDE_OPTIONS || laterCount === Math.max(rides.length, MAX_RIDE_OPTIONS);
 }
 
 /** Returns the latest of `open` with `COMFORTABLE_SPARE_MIN` to spare, or else the one that leaves first. */

@@ -78,10 +78,15 @@ const peakAdvice: Rule = ({ sailing, mode, setOffFor }) => {
   return earlyMin === undefined ? undefined : setOffFor(subMinutes(effectiveDeparture(sailing), earlyMin));
 };
 
-const mayRecover: Rule = ({ sailing: { delay }, approach, setOffFor }) =>
-  delay?.source === 'bulletin'
-    ? setOffFor(subMinutes(approach.deadline, delay.minutes - delay.detectedMin))
-    : undefined;
+/** The minutes by which a bulletin's delay exceeds the detected one. Zero without a bulletin. */
+export function getRecoverableMin({ delay }: Sailing): number {
+  return delay?.source === 'bulletin' ? delay.minutes - delay.detectedMin : 0;
+}
+
+const mayRecover: Rule = ({ sailing, approach, setOffFor }) => {
+  const recoverableMin = getRecoverableMin(sailing);
+  return recoverableMin > 0 ? setOffFor(subMinutes(approach.deadline, recoverableMin)) : undefined;
+};
 
 const RULES: [LeaveEarlyReason, Rule][] = [
   ['filling', filling],
