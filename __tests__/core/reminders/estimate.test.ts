@@ -178,3 +178,30 @@ test.each([
     estimate: createTestEstimate({ lookupFailedAt: expected }),
   });
 });
+
+describe('when a delay vanishes', () => {
+  function evaluateWithoutDelay(scheduledMinute, previousDelayMin, fields = {}) {
+    const scheduledDepart = inMinutes(scheduledMinute);
+    const previous = { scheduledDepart, delayMin: previousDelayMin };
+    return evaluateReminder(DRIVE_LOOKUP, { previous, sailing: aSailing({ scheduledDepart, ...fields }) });
+  }
+
+  test.each([true, false])('after the scheduled time, the estimate is kept and ages (tracked: %s)', (tracked) => {
+    expect(evaluateWithoutDelay(-5, 60, { tracked })).toMatchObject({
+      sailingState: 'running',
+      estimate: { delayMin: 60, leaveBy: createUtcIso(70), lookupFailedAt: createUtcIso(0) },
+    });
+  });
+
+  test.each([
+    ['at the scheduled time', 0, 0],
+    ['at the delayed departure', 60, -60],
+    ['after the delayed departure', 0, -61],
+  ])('%s, a delayMin of 60 becomes %i', (_description, expected, scheduledMinute) => {
+    expect(evaluateWithoutDelay(scheduledMinute, 60).estimate.delayMin).toBe(expected);
+  });
+
+  test.each(['departed', 'cancelled'])('a %s sailing is still reported', (state) => {
+    expect(evaluateWithoutDelay(-5, 60, { [state]: true }).sailingState).toBe(state);
+  });
+});

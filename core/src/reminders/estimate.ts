@@ -1,8 +1,9 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { TripObstacle } from '../model/reminders';
+import type { Sailing } from '../model/sailings';
 import type { TransitOption } from '../model/transit';
-import { cutoffMin } from '../rules/departure';
+import { cutoffMin, effectiveDeparture } from '../rules/departure';
 import { floorToMinute } from '../rules/leaveBy';
 import type { LeaveEarlyReason } from '../rules/leaveEarly';
 import { getLiveShare, type Planned, planTrip, type Travel, type Trip } from '../rules/plan';
@@ -63,6 +64,15 @@ export function createEstimate(trip: Pick<Trip, 'sailing' | 'mode'>, plan: Plann
   };
 }
 
+/** Whether the delay has dropped so far that the departure is past, though the previous departure time is not. */
+function isDelayGap(previous: TripEstimate, sailing: Sailing, now: Date): boolean {
+  return effectiveDeparture(sailing) < now && now <= getDepartureTime(previous);
+}
+
+function markLookupFailed(estimate: TripEstimate, now: Date): TripEstimate {
+  return { ...estimate, lookupFailedAt: estimate.lookupFailedAt ?? now.toISOString() };
+}
+
 function replanTrip(
   previous: TripEstimate,
   trip: Omit<Trip, 'travel'>,
@@ -81,6 +91,10 @@ function replanTrip(
   // A cancelled sailing loses its delay, but the rider still expects it at the delayed time.
   if (plan.state === 'cancelled') return { estimate: previous, sailingState: 'cancelled' };
   if (plan.state === 'departed') return { estimate: lastKnown, sailingState: 'departed' };
+  // The boat has not left, so its delay is unknown rather than over. The previous estimate keeps the reminder open.
+  if (isDelayGap(previous, trip.sailing, now)) {
+    return { estimate: markLookupFailed(previous, now), sailingState: 'running' };
+  }
   if (plan.state === 'noConnection' || plan.state === 'noCars') {
     return { estimate: { ...lastKnown, percent: 0, leaveEarly: null, obstacle: plan.state }, sailingState: 'running' };
   }
@@ -126,6 +140,5 @@ export function evaluateTrip(
 
 /** Keeps the last known estimate while the board does not have the sailing. */
 export function evaluateUnknownSailing(previous: TripEstimate, now: Date): TripEvaluation {
-  const lookupFailedAt = previous.lookupFailedAt ?? now.toISOString();
-  return { estimate: { ...previous, lookupFailedAt }, sailingState: 'unknown' };
+  return { estimate: markLookupFailed(previous, now), sailingState: 'unknown' };
 }

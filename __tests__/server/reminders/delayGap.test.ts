@@ -1,0 +1,47 @@
+import { delayed, inMinutes } from '../../../dev/fixtures/rows';
+import { SAILING, startReminderServer } from '../../support/reminderServer';
+
+describe('when a 60-minute bulletin is withdrawn 5 minutes after the scheduled time', () => {
+  let server;
+  beforeEach(async () => {
+    server = await startReminderServer();
+    server.driveTimes.fixedMin = 10;
+    server.setSailing(delayed(SAILING, 0, 60));
+    await server.armReminder();
+    await server.advanceMinutes(123);
+    server.setSailing(SAILING);
+    await server.advanceMinutes(2);
+  });
+
+  test('the reminder is listed with its last delay and its upcoming alert', async () => {
+    expect(await server.getReminder()).toMatchObject({
+      state: 'armed',
+      delayMin: 60,
+      notices: expect.arrayContaining([
+        expect.objectContaining({ kind: 'timeToLeave', status: 'upcoming', dueAt: inMinutes(135) }),
+      ]),
+    });
+  });
+
+  test('the last known leave-by fires', async () => {
+    await server.advanceMinutes(10);
+
+    expect(server.getSentTitles()).toContain('Time to leave');
+  });
+
+  test('the next detected delay sets the leave-by', async () => {
+    server.setSailing(delayed(SAILING, 50));
+
+    await server.advanceMinutes(2);
+
+    expect(await server.getReminder()).toMatchObject({ state: 'notified', leaveBy: inMinutes(130) });
+  });
+
+  test('a departure ends the reminder', async () => {
+    server.setSailing({ ...SAILING, departed: true, tracked: false });
+
+    await server.advanceMinutes(2);
+
+    expect(await server.getReminder()).toMatchObject({ state: 'expired', originLat: null });
+  });
+});
