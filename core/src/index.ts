@@ -35,4 +35,5 @@ export * from './rules/transitLookup';
 export * from './reminders/advance';
 export * from './reminders/estimate';
 export * from './reminders/noticeText';
+export * from './reminders/pollTimes';
 export * from './reminders/status';

@@ -8,6 +8,8 @@ import {
   evaluateUnknownSailing,
   findOldestStaleTime,
   formatNotice,
+  getPollTimes,
+  hasOlderPoll,
   hasReminderEnded,
   isCancellationNotice,
   isLiveState,
@@ -15,11 +17,14 @@ import {
   type NoticeEvent,
   parseSailingId,
   type ReminderTransition,
+  type Sailing,
   type SailingKey,
+  type SailingsReply,
   shiftDate,
   type Travel,
   type TravelMode,
   type TripEstimate,
+  type TripEvaluation,
 } from '@dockward/core';
 import { LRUCache } from 'lru-cache';
 
@@ -87,6 +92,10 @@ function findNextSailingTime(board: SailingBoard, key: SailingKey, mode: TravelM
   return nextSailing?.scheduledDepart ?? null;
 }
 
+function getSources(board: SailingBoard, sailing: Sailing): SailingsReply['sources'] | undefined {
+  return board.getDay(sailing.routeId, serviceDate(sailing.scheduledDepart))?.sources;
+}
+
 /** The time of the oldest input to the reminder's estimate, if that is stale at `now`. */
 export function findStaleTime(
   board: SailingBoard,
@@ -95,9 +104,12 @@ export function findStaleTime(
   now: Date,
 ): Date | null {
   const sailing = board.getSailing(sailingId);
-  const day = sailing && board.getDay(sailing.routeId, serviceDate(sailing.scheduledDepart));
+  const sources = sailing && getSources(board, sailing);
   const countedAt = mode === 'drive' && !estimate.timeOnly ? sailing?.spacesUpdatedAt : null;
-  return findOldestStaleTime([estimate.lookupFailedAt, day?.sources.vessels.fetchedAt, countedAt], now);
+  return findOldestStaleTime(
+    [estimate.lookupFailedAt, sources?.vessels.fetchedAt, sources?.bulletins.fetchedAt, countedAt],
+    now,
+  );
 }
 
 export function createNotice(board: SailingBoard, reminder: ReminderRecord, event: NoticeEvent): NoticeRecord {
@@ -114,15 +126,27 @@ export function createNotice(board: SailingBoard, reminder: ReminderRecord, even
   return { reminderId: reminder.id, kind: event.kind, sequence: event.sequence, issuedAt: event.at, ...text };
 }
 
-/** Computes a reminder's transition at `now` from the board's current sailing, without applying it. */
-export function computeTransition(board: SailingBoard, target: EvaluationTarget, now: Date): ReminderTransition {
-  const { device, reminder, travel } = target;
+function evaluateTarget(board: SailingBoard, { reminder, travel }: EvaluationTarget, now: Date): TripEvaluation {
   const { mode, bufferMin, status } = reminder;
   const sailing = board.getSailing(reminder.sailingId);
-  const evaluation = sailing
-    ? evaluateTrip(status.estimate, { sailing, mode, bufferMin }, travel, now)
-    : evaluateUnknownSailing(status.estimate, now);
-  return advanceReminder(reminder, evaluation, getDeviceUsage(device, reminder.id, now), now);
+  if (!sailing) return evaluateUnknownSailing(status.estimate, now);
+
+  const evaluation = evaluateTrip(status.estimate, { sailing, mode, bufferMin }, travel, now);
+  const hasCancellationChanged = sailing.cancelled !== (status.state === 'cancelled');
+  const sources = hasCancellationChanged && getSources(board, sailing);
+  if (!sources) return evaluation;
+
+  // Around a restart or a deploy, this board can be behind that of the process which wrote the status.
+  const pollTimes = getPollTimes(sources);
+  if (hasOlderPoll(pollTimes, status.cancellationPollTimes))
+    return { estimate: status.estimate, sailingState: 'unknown' };
+  return { ...evaluation, cancellationPollTimes: pollTimes };
+}
+
+/** Computes a reminder's transition at `now` from the board's current sailing, without applying it. */
+export function computeTransition(board: SailingBoard, target: EvaluationTarget, now: Date): ReminderTransition {
+  const { device, reminder } = target;
+  return advanceReminder(reminder, evaluateTarget(board, target, now), getDeviceUsage(device, reminder.id, now), now);
 }
 
 /** Whether evaluating `target` at `now` would change its state or its leave-by. */

@@ -17,6 +17,12 @@ function createStatus(state, ...notices) {
   return { ...createReminderStatus(createTestEstimate()), state, history };
 }
 
+function advanceStatus(status, minute, { pushCount = 0, ...fields } = {}) {
+  const evaluation = { estimate: status.estimate, sailingState: 'running', ...fields };
+  const usage = { pushCount, otherReservedCount: 0, otherLiveCount: 0, serviceDayEnd: createTime(900) };
+  return advanceReminder({ status, leadMin: 5 }, evaluation, usage, createTime(minute));
+}
+
 test('a new reminder is armed and has no notices', () => {
   expect(createReminderStatus(createTestEstimate())).toMatchObject({ state: 'armed', history: [] });
 });
@@ -96,11 +102,7 @@ describe('rearmForNewTrip', () => {
     ['issued', NOTIFIED],
     ['not issued', createStatus('armed')],
   ])('gives the next "Time to leave" sequence 2 when the first was %s', (_description, previous) => {
-    const status = rearmStatus(previous);
-    const evaluation = { estimate: status.estimate, sailingState: 'running' };
-    const usage = { pushCount: 1, otherReservedCount: 0, otherLiveCount: 0, serviceDayEnd: createTime(900) };
-
-    const { events } = advanceReminder({ status, leadMin: 5 }, evaluation, usage, createTime(65));
+    const { events } = advanceStatus(rearmStatus(previous), 65);
 
     expect(events).toMatchObject([{ kind: 'timeToLeave', sequence: 2 }]);
   });
@@ -123,4 +125,11 @@ describe('rearmForNewTrip', () => {
 
     expect(rearmStatus(status).leaveEarlyReported).toBe(expected);
   });
+});
+
+test('the poll times of a cancellation are recorded, and kept by later evaluations', () => {
+  const cancellationPollTimes = { timetable: 1, space: 2, bulletins: 3 };
+  const { status } = advanceStatus(createStatus('armed'), 2, { sailingState: 'cancelled', cancellationPollTimes });
+
+  expect(advanceStatus(status, 4, { sailingState: 'cancelled' }).status).toMatchObject({ cancellationPollTimes });
 });

@@ -132,8 +132,8 @@ const STATE_AFTER_NOTICE: Partial<Record<NoticeKind, ReminderState>> = {
 function applyNotice(status: ReminderStatus, { kind, sequence, at, estimate }: NoticeEvent): ReminderStatus {
   const reportsLeaveEarly = (kind === 'leaveEarly' || kind === 'timeToLeave') && estimate.leaveEarly !== null;
   return {
+    ...status,
     state: STATE_AFTER_NOTICE[kind] ?? status.state,
-    estimate,
     reported: isCancellationNotice(kind) ? status.reported : getReportedWindow(estimate),
     leaveEarlyReported: status.leaveEarlyReported || reportsLeaveEarly,
     history: [...status.history, { kind, sequence, at: at.toISOString() }],
@@ -148,7 +148,8 @@ export function advanceReminder(
   now: Date,
 ): ReminderTransition {
   const { leadMin } = reminder;
-  let status = { ...reminder.status, estimate: evaluation.estimate };
+  const { estimate, cancellationPollTimes = reminder.status.cancellationPollTimes } = evaluation;
+  let status: ReminderStatus = { ...reminder.status, estimate, cancellationPollTimes };
   status.state = getNextState(status, leadMin, evaluation.sailingState, usage, now);
 
   const events: NoticeEvent[] = [];

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
+import type { PollTimes } from './pollTimes';
 import type { TripObstacle } from '../model/reminders';
 import type { Sailing } from '../model/sailings';
 import type { TransitOption } from '../model/transit';
@@ -32,8 +33,10 @@ export interface TripEstimate {
 
 export interface TripEvaluation {
   estimate: TripEstimate;
-  /** `unknown` when the board does not have the sailing. */
+  /** `unknown` when the board does not have the sailing, or is older than the reminder's status. */
   sailingState: 'running' | 'cancelled' | 'departed' | 'unknown';
+  /** Set when `sailingState` is a new cancellation or reverses one. */
+  cancellationPollTimes?: PollTimes;
 }
 
 export function getDepartureTime(trip: Pick<TripEstimate, 'scheduledDepart' | 'delayMin'>): Date {

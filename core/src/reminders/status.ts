@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { getDepartureTime, type TripEstimate } from './estimate';
+import type { PollTimes } from './pollTimes';
 import { isLiveState, type NoticeKind, type ReminderState } from '../model/reminders';
 import { epochMs } from '../time';
 
@@ -23,6 +24,8 @@ export interface ReminderStatus {
   leaveEarlyReported: boolean;
   /** The sequence number of the current trip's "Time to leave", whether issued or owed. */
   timeToLeaveSequence: number;
+  /** The polls that showed the latest cancellation or reversal. Null before the first. */
+  cancellationPollTimes: PollTimes | null;
   /** Issued notices, oldest first. */
   history: (NoticeKey & { at: string })[];
 }
@@ -38,6 +41,7 @@ export function createReminderStatus(estimate: TripEstimate): ReminderStatus {
     reported: getReportedWindow(estimate),
     leaveEarlyReported: false,
     timeToLeaveSequence: 1,
+    cancellationPollTimes: null,
     history: [],
   };
 }
