@@ -6,6 +6,7 @@ import {
   isPushReserved,
   rearmForNewTrip,
 } from '@dockward/core';
+import fc from 'fast-check';
 
 import { createTestEstimate, createTestNotice } from './fixtures';
 import { inMinutes } from '../../../dev/fixtures/rows';
@@ -17,9 +18,9 @@ function createStatus(state, ...notices) {
   return { ...createReminderStatus(createTestEstimate()), state, history };
 }
 
-function advanceStatus(status, minute, { pushCount = 0, ...fields } = {}) {
+function advanceStatus(status, minute, { pushCount = 0, dayEndMinute = 900, ...fields } = {}) {
   const evaluation = { estimate: status.estimate, sailingState: 'running', ...fields };
-  const usage = { pushCount, otherReservedCount: 0, otherLiveCount: 0, serviceDayEnd: createTime(900) };
+  const usage = { pushCount, otherReservedCount: 0, otherLiveCount: 0, serviceDayEnd: createTime(dayEndMinute) };
   return advanceReminder({ status, leadMin: 5 }, evaluation, usage, createTime(minute));
 }
 
@@ -132,4 +133,37 @@ test('the poll times of a cancellation are recorded, and kept by later evaluatio
   const { status } = advanceStatus(createStatus('armed'), 2, { sailingState: 'cancelled', cancellationPollTimes });
 
   expect(advanceStatus(status, 4, { sailingState: 'cancelled' }).status).toMatchObject({ cancellationPollTimes });
+});
+
+describe('after the daily limit refuses a notice', () => {
+  const estimate = createTestEstimate({ leaveEarly: { at: inMinutes(60), reason: 'filling' } });
+
+  test.each([
+    ['"Leave early" gives way to "Time to leave"', 55, { pushCount: 19 }, 65],
+    ['"Leave early" is due again when the limit resets', 55, { pushCount: 20, dayEndMinute: 58 }, 58],
+    ['"Time to leave" gives way to the departure', 65, { pushCount: 20 }, 120],
+    ['"Time to leave" is due again when the limit resets', 65, { pushCount: 20, dayEndMinute: 68 }, 68],
+  ])('%s', (_description, minute, usage, expectedMinute) => {
+    const { status } = advanceStatus(createStatus('armed'), minute, { estimate, ...usage });
+
+    expect(getNextDueTime(status, 5)).toEqual(createTime(expectedMinute));
+  });
+
+  test('the next evaluation with a spare push issues it and clears the deferral', () => {
+    const { status } = advanceStatus(createStatus('armed'), 55, { estimate, pushCount: 19 });
+
+    const transition = advanceStatus(status, 57, { pushCount: 18 });
+
+    expect(transition.events).toMatchObject([{ kind: 'leaveEarly' }]);
+    expect(transition.status.deferredUntil).toEqual({});
+  });
+
+  test('no evaluation before the departure leaves the reminder due', () => {
+    fc.assert(
+      fc.property(fc.nat(119), fc.integer({ min: 17, max: 20 }), (minute, pushCount) => {
+        const { status } = advanceStatus(createStatus('armed'), minute, { estimate, pushCount });
+        expect(getNextDueTime(status, 5).getTime()).toBeGreaterThan(createTime(minute).getTime());
+      }),
+    );
+  });
 });

@@ -149,7 +149,7 @@ export function advanceReminder(
 ): ReminderTransition {
   const { leadMin } = reminder;
   const { estimate, cancellationPollTimes = reminder.status.cancellationPollTimes } = evaluation;
-  let status: ReminderStatus = { ...reminder.status, estimate, cancellationPollTimes };
+  let status: ReminderStatus = { ...reminder.status, estimate, cancellationPollTimes, deferredUntil: {} };
   status.state = getNextState(status, leadMin, evaluation.sailingState, usage, now);
 
   const events: NoticeEvent[] = [];
@@ -157,7 +157,10 @@ export function advanceReminder(
     if (!isRequired(status, leadMin, now)) continue;
     const availableCount =
       kind === 'timeToLeave' ? MAX_PUSHES_PER_DAY - usage.pushCount : countSparePushes(status, leadMin, usage);
-    if (availableCount <= events.length) continue;
+    if (availableCount <= events.length) {
+      status.deferredUntil[kind] = usage.serviceDayEnd.toISOString();
+      continue;
+    }
 
     const event: NoticeEvent = {
       kind,

@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { getDepartureTime, type TripEstimate } from './estimate';
@@ -26,6 +27,8 @@ export interface ReminderStatus {
   timeToLeaveSequence: number;
   /** The polls that showed the latest cancellation or reversal. Null before the first. */
   cancellationPollTimes: PollTimes | null;
+  /** For each notice that the daily limit refused in the latest evaluation, when that limit resets. */
+  deferredUntil: Partial<Record<NoticeKind, string>>;
   /** Issued notices, oldest first. */
   history: (NoticeKey & { at: string })[];
 }
@@ -42,6 +45,7 @@ export function createReminderStatus(estimate: TripEstimate): ReminderStatus {
     leaveEarlyReported: false,
     timeToLeaveSequence: 1,
     cancellationPollTimes: null,
+    deferredUntil: {},
     history: [],
   };
 }
@@ -81,11 +85,17 @@ export function getLeaveEarlyDue(status: ReminderStatus, leadMin: number): Date 
   return isOwed && leaveEarly ? subMinutes(leaveEarly.at, leadMin) : null;
 }
 
+function applyDeferral(dueAt: Date | null, deferredUntil: string | undefined): Date | null {
+  return dueAt && deferredUntil ? max([dueAt, deferredUntil]) : dueAt;
+}
+
 /** The earliest time at which the clock alone changes `status`: a notice becomes due or the sailing leaves. */
 export function getNextDueTime(status: ReminderStatus, leadMin: number): Date {
+  const { leaveEarly, timeToLeave } = status.deferredUntil;
   const times = [
-    getLeaveEarlyDue(status, leadMin),
-    getTimeToLeaveDue(status, leadMin),
+    // A due "Time to leave" carries the leave-early time, so its deferral covers both.
+    applyDeferral(getLeaveEarlyDue(status, leadMin), leaveEarly ?? timeToLeave),
+    applyDeferral(getTimeToLeaveDue(status, leadMin), timeToLeave),
     getDepartureTime(status.estimate),
   ];
   return new Date(Math.min(...times.map((time) => time?.getTime() ?? Infinity)));
