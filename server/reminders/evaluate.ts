@@ -165,7 +165,8 @@ export function evaluateReminders(board: SailingBoard, targets: EvaluationTarget
     const hasEnded = hasReminderEnded(status, now);
     if (!hasEnded && isDeepStrictEqual(status, reminder.status)) continue;
 
-    reminder.status = status;
+    // The transit line locates the rider, so it is erased together with the origin.
+    reminder.status = hasEnded ? { ...status, estimate: { ...status.estimate, connection: null } } : status;
     reminder.endedAt = hasEnded ? now : null;
     changes.reminders.push(reminder);
     if (events.length === 0) continue;

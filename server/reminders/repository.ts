@@ -122,11 +122,16 @@ async function updateStatuses(transaction: ReminderDatabase, reminders: Reminder
     where reminders.id = input.id`.execute(transaction);
 }
 
+/** Erases what locates or reaches the rider. That includes the notices, whose text can name a transit line. */
 async function endReminders(transaction: ReminderDatabase, ids: string[], now: Date): Promise<void> {
   await transaction
     .updateTable('reminders')
     .set({ ended_at: now, origin_lat: null, origin_lon: null, transit_option: null, push_token: null })
     .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
+  await transaction
+    .deleteFrom('notices')
+    .where('reminder_id', '=', sql<string>`any(${ids})`)
     .execute();
 }
 
@@ -151,8 +156,8 @@ async function updatePushCounts(transaction: ReminderDatabase, devices: Set<Devi
 export async function saveChanges(transaction: ReminderDatabase, changes: ChangeSet, now: Date): Promise<void> {
   const endedIds = changes.reminders.filter(({ endedAt }) => endedAt).map(({ id }) => id);
   if (changes.reminders.length > 0) await updateStatuses(transaction, changes.reminders);
-  if (endedIds.length > 0) await endReminders(transaction, endedIds, now);
   if (changes.notices.length > 0) await insertNotices(transaction, changes.notices);
+  if (endedIds.length > 0) await endReminders(transaction, endedIds, now);
   if (changes.devices.size > 0) await updatePushCounts(transaction, changes.devices);
 }
 
