@@ -11,6 +11,7 @@ import {
   getPollTimes,
   hasOlderPoll,
   hasReminderEnded,
+  isAwaitingDelay,
   isCancellationNotice,
   isLiveState,
   isPushReserved,
@@ -162,7 +163,8 @@ export function evaluateReminders(board: SailingBoard, targets: EvaluationTarget
   for (const target of targets) {
     const { device, reminder } = target;
     const { status, events } = computeTransition(board, target, now);
-    const hasEnded = hasReminderEnded(status, now);
+    const hasEnded =
+      hasReminderEnded(status, now) && !isAwaitingDelay(status, board.getSailing(reminder.sailingId), now);
     if (!hasEnded && isDeepStrictEqual(status, reminder.status)) continue;
 
     // The transit line locates the rider, so it is erased together with the origin.

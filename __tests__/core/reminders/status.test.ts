@@ -2,6 +2,7 @@ import {
   advanceReminder,
   createReminderStatus,
   getNextDueTime,
+  isAwaitingDelay,
   isNoticeRelevant,
   isPushReserved,
   rearmForNewTrip,
@@ -9,7 +10,7 @@ import {
 import fc from 'fast-check';
 
 import { createTestEstimate, createTestNotice } from './fixtures';
-import { inMinutes } from '../../../dev/fixtures/rows';
+import { aSailing, inMinutes } from '../../../dev/fixtures/rows';
 import { createTime } from '../../support/plans';
 
 /** A reminder with leave-by at minute 70 and departure at minute 120. `notices` are [kind, minute] pairs. */
@@ -166,4 +167,32 @@ describe('after the daily limit refuses a notice', () => {
       }),
     );
   });
+});
+
+describe('a reminder that expired without "Time to leave"', () => {
+  const SAILING = aSailing({ scheduledDepart: inMinutes(120) });
+
+  test.each([
+    ['has not left', true, SAILING],
+    ['has left', false, { ...SAILING, departed: true }],
+    ['is unknown', false, undefined],
+  ])('when its sailing %s, awaits a delay: %s', (_description, expected, sailing) => {
+    expect(isAwaitingDelay(createStatus('expired'), sailing, createTime(125))).toBe(expected);
+  });
+
+  test.each([
+    [0, 210],
+    [100, 220],
+  ])('with a delayMin of %i, is next due at minute %i', (delayMin, expectedMinute) => {
+    const status = { ...createStatus('expired'), estimate: createTestEstimate({ delayMin }) };
+
+    expect(getNextDueTime(status, 5)).toEqual(createTime(expectedMinute));
+  });
+});
+
+test.each([
+  ['an alerted', createStatus('expired', ['timeToLeave', 65])],
+  ['a cancelled', createStatus('cancelled')],
+])('%s reminder does not await a delay', (_description, status) => {
+  expect(isAwaitingDelay(status, aSailing(), createTime(125))).toBe(false);
 });

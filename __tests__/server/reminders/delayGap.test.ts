@@ -1,11 +1,14 @@
 import { delayed, inMinutes } from '../../../dev/fixtures/rows';
 import { SAILING, startReminderServer } from '../../support/reminderServer';
 
+let server;
+beforeEach(async () => {
+  server = await startReminderServer();
+  server.driveTimes.fixedMin = 10;
+});
+
 describe('when a 60-minute bulletin is withdrawn 5 minutes after the scheduled time', () => {
-  let server;
   beforeEach(async () => {
-    server = await startReminderServer();
-    server.driveTimes.fixedMin = 10;
     server.setSailing(delayed(SAILING, 0, 60));
     await server.armReminder();
     await server.advanceMinutes(123);
@@ -41,6 +44,27 @@ describe('when a 60-minute bulletin is withdrawn 5 minutes after the scheduled t
     server.setSailing({ ...SAILING, departed: true, tracked: false });
 
     await server.advanceMinutes(2);
+
+    expect(await server.getReminder()).toMatchObject({ state: 'expired', originLat: null });
+  });
+});
+
+describe('when the server is away from before the alert until after the scheduled time', () => {
+  beforeEach(async () => {
+    await server.armReminder();
+    await server.advanceMinutes(125);
+  });
+
+  test('a delay that it then learns of still gets its "Time to leave"', async () => {
+    server.setSailing(delayed(SAILING, 60));
+
+    await server.advanceMinutes(10);
+
+    expect(server.getSentTitles()).toContain('Time to leave');
+  });
+
+  test('the reminder ends once the sailing is overdue', async () => {
+    await server.advanceMinutes(86);
 
     expect(await server.getReminder()).toMatchObject({ state: 'expired', originLat: null });
   });

@@ -1,9 +1,13 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { getDepartureTime, type TripEstimate } from './estimate';
 import type { PollTimes } from './pollTimes';
 import { isLiveState, type NoticeKind, type ReminderState } from '../model/reminders';
+import type { Sailing } from '../model/sailings';
+import { MAX_DELAY_MIN } from '../rules/delay';
+import { getSailingStatus } from '../rules/departure';
 import { epochMs } from '../time';
 
 /** The fields of an estimate that "Window changed" compares. */
@@ -85,12 +89,24 @@ export function getLeaveEarlyDue(status: ReminderStatus, leadMin: number): Date 
   return isOwed && leaveEarly ? subMinutes(leaveEarly.at, leadMin) : null;
 }
 
+function hasExpiredWithoutAlert(status: ReminderStatus): boolean {
+  return status.state === 'expired' && !hasIssuedTimeToLeave(status);
+}
+
+/** Whether a delay could yet re-arm an expired reminder that never issued "Time to leave". It must stay open. */
+export function isAwaitingDelay(status: ReminderStatus, sailing: Sailing | undefined, now: Date): boolean {
+  return hasExpiredWithoutAlert(status) && sailing !== undefined && getSailingStatus(sailing, now) !== 'departed';
+}
+
 function applyDeferral(dueAt: Date | null, deferredUntil: string | undefined): Date | null {
   return dueAt && deferredUntil ? max([dueAt, deferredUntil]) : dueAt;
 }
 
 /** The earliest time at which the clock alone changes `status`: a notice becomes due or the sailing leaves. */
 export function getNextDueTime(status: ReminderStatus, leadMin: number): Date {
+  const { scheduledDepart, delayMin } = status.estimate;
+  if (hasExpiredWithoutAlert(status)) return addMinutes(scheduledDepart, Math.max(delayMin, MAX_DELAY_MIN));
+
   const { leaveEarly, timeToLeave } = status.deferredUntil;
   const times = [
     // A due "Time to leave" carries the leave-early time, so its deferral covers both.
