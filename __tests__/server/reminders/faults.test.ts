@@ -25,6 +25,17 @@ function createDeferred() {
   return { promise, resolve };
 }
 
+/** Fewer than the pool's connections, so that no request waits in its queue. */
+const ARM_BATCH_SIZE = 5;
+
+async function armDevices(deviceCount) {
+  for (let start = 0; start < deviceCount; start += ARM_BATCH_SIZE) {
+    const length = Math.min(ARM_BATCH_SIZE, deviceCount - start);
+    const responses = await Promise.all(Array.from({ length }, () => createClient(server.api).armReminder()));
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual(Array(length).fill(201));
+  }
+}
+
 describe('a server killed with SIGKILL', () => {
   test.each([
     ['between a state change and its notice', 'update reminders set status', 2],
@@ -32,7 +43,7 @@ describe('a server killed with SIGKILL', () => {
     ['between claiming notices and sending them', 'for update skip locked', 1],
   ])('%s loses and repeats nothing', async (_point, statement, occurrence) => {
     const deviceCount = DEVICES_PER_BATCH + 10;
-    await Promise.all(Array.from({ length: deviceCount }, () => createClient(server.api).armReminder()));
+    await armDevices(deviceCount);
 
     const input = {
       url: server.database.url,
