@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { terminalById } from '@dockward/core';
-import { strToU8, zipSync } from 'fflate';
 import { pino } from 'pino';
 
 import { createTemporaryDirectory } from './temporaryDirectory';
@@ -61,11 +60,6 @@ export function createFeed(trips, tables = {}) {
     ),
     ...tables,
   };
-}
-
-export function createZip(files) {
-  const entries = Object.entries(files).map(([name, text]) => [name, strToU8(text)]);
-  return zipSync(Object.fromEntries(entries), { mtime: NOW });
 }
 
 export async function readPublishedTimetable(dataDir) {

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import fc from 'fast-check';
 
 import { importTables } from '../../../dev/server/transit';
-import { formatGtfsFiles, formatGtfsTime, writeGtfsDirectory } from '../../../dev/server/transit/gtfsFiles';
+import { createZip, formatGtfsFiles, formatGtfsTime, writeGtfsDirectory } from '../../../dev/server/transit/gtfsFiles';
 import { UsageError } from '../../../server/command';
 import { findCurrentVersion } from '../../../server/imports/dataset';
 import { ignoreProgress } from '../../../server/imports/progress';
@@ -16,7 +16,7 @@ import { compileFeed } from '../../../server/transit/gtfs/compile';
 import { parseTime } from '../../../server/transit/gtfs/fields';
 import { getDatasetDirectory } from '../../../server/transit/timetable';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
-import { createFeed, createZip, startTransit, startTransitWithFeeds } from '../../support/transit';
+import { createFeed, startTransit, startTransitWithFeeds } from '../../support/transit';
 
 const TRIPS = { A: 'Home 08:00, Hub 08:10, Dock 08:30', B: 'Home 13:00, Dock 13:30' };
 const FILES = formatGtfsFiles(createFeed(TRIPS));

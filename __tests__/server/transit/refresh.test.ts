@@ -1,12 +1,14 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 
-import { createCalendarRow, formatGtfsFiles } from '../../../dev/server/transit/gtfsFiles';
+import { createCalendarRow, createZip, formatGtfsFiles } from '../../../dev/server/transit/gtfsFiles';
 import { findCurrentVersion } from '../../../server/imports/dataset';
 import { downloadBytes } from '../../../server/transit/download';
 import { importFeeds, refreshFeeds } from '../../../server/transit/importFeeds';
 import { getDatasetDirectory } from '../../../server/transit/timetable';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
-import { createFeed, createZip, startAgencyServer, startTransit } from '../../support/transit';
+import { createFeed, startAgencyServer, startTransit } from '../../support/transit';
 
 const TODAY = '2027-01-12';
 
@@ -88,4 +90,15 @@ test('a download error names the address without its query', async () => {
 test('a download over the size limit is refused', async () => {
   const origin = await startAgencyServer({ '/a.zip': OLD_EDITION });
   await expect(downloadBytes(`${origin}/a.zip`, { timeoutMs: 30_000, maxBytes: 10 })).rejects.toThrow('over 10 bytes');
+});
+
+test('a download that hangs fails at its timeout', async () => {
+  const silentServer = createServer().listen(0, '127.0.0.1');
+  await once(silentServer, 'listening');
+  const url = `http://127.0.0.1:${silentServer.address().port}/a.zip`;
+
+  const error = await downloadBytes(url, { timeoutMs: 50, maxBytes: 10 }).catch((reason) => reason);
+  silentServer.close().closeAllConnections();
+
+  expect(error.message).toBe(`${url}: the download failed (TimeoutError).`);
 });

@@ -1,6 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { strToU8, zipSync } from 'fflate';
+
+import { NOW } from '../../fixtures/rows';
+
 export type GtfsRow = Record<string, string | number>;
 
 /** Rows by table name, as in `{ stops: [...] }`. */
@@ -37,4 +41,10 @@ export function formatGtfsFiles(tables: GtfsTables): Record<string, string> {
 export async function writeGtfsDirectory(directory: string, tables: GtfsTables): Promise<void> {
   await mkdir(directory, { recursive: true });
   for (const [name, text] of Object.entries(formatGtfsFiles(tables))) await writeFile(join(directory, name), text);
+}
+
+/** Equal `files` give equal bytes. */
+export function createZip(files: Record<string, string>): Uint8Array {
+  const entries = Object.entries(files).map(([name, text]) => [name, strToU8(text)] as const);
+  return zipSync(Object.fromEntries(entries), { mtime: NOW });
 }

@@ -8,9 +8,9 @@ import { serviceDate } from '../../../server/pacific';
 import { importFeeds } from '../../../server/transit/importFeeds';
 
 /** Service runs for 25 hours, which leaves no gap on the night that clocks go back. */
-const SERVICE_DURATION_MIN = 25 * 60;
+export const SERVICE_DURATION_MIN = 25 * 60;
 
-function createSampleTables(today: string): GtfsTables {
+export function createSampleTables(today: string): GtfsTables {
   const routes: GtfsRow[] = [];
   const trips: GtfsRow[] = [];
   const stopTimes: GtfsRow[] = [];
