@@ -30,10 +30,10 @@ describe('expiry', () => {
     expect(server.getSentTitles()).toEqual(['Time to leave']);
   });
 
-  test.each([false, true])('erases the origin, transit option and token (cancelled: %p)', async (cancelled) => {
+  test.each(['departed', 'cancelled'])('erases the origin, transit option and token (sailing %s)', async (state) => {
     server.transit.options = [aBus(50, 70)];
     await server.armReminder({ mode: 'transit', transitOption: aBus(50, 70) });
-    server.setSailing({ ...SAILING, cancelled });
+    server.setSailing({ ...SAILING, [state]: true });
 
     await server.advanceMinutes(121);
 
