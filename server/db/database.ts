@@ -2,7 +2,7 @@ import { promises as fs } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { FileMigrationProvider, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
+import { FileMigrationProvider, Kysely, Migrator, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 
 import { UsageError } from '../command';
@@ -14,6 +14,21 @@ const CONNECT_TIMEOUT_MS = 5_000;
 
 const ignore = () => undefined;
 
+/** A query that has timed out can still run, and may be a `begin`. Its connection is discarded instead of reused. */
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  let isBroken = false;
+  const query = (text: string, values: unknown[]) =>
+    client.query(text, values).catch((error: Error) => {
+      isBroken ||= isOutage(error);
+      throw error;
+    });
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (shouldDiscard?: boolean) => client.release(shouldDiscard || isBroken),
+  };
+}
+
 /** `queryTimeoutMs` is for the server, where a database that hangs must not hold a job for ever. */
 export function connect(url: string, queryTimeoutMs?: number): Database {
   const pool = new pg.Pool({
@@ -23,7 +38,8 @@ export function connect(url: string, queryTimeoutMs?: number): Database {
   });
   // A dropped connection fails the query on it, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const dialect = new PostgresDialect({ pool: { connect: () => acquireClient(pool), end: () => pool.end() } });
+  return new Kysely({ dialect });
 }
 
 export async function ping(db: Database): Promise<void> {

@@ -69,4 +69,15 @@ describe('after the database has hung', () => {
 
     expect(server.relay.sent).toMatchObject([{ title: 'Time to leave' }]);
   });
+
+  test('a write is committed, although a transaction timed out on its way in', async () => {
+    await runDuringHang(() => client.armReminder());
+
+    await server.database.db
+      .insertInto('devices')
+      .values({ id: 'a', push_date: '2027-01-12', push_count: 0 })
+      .execute();
+
+    expect(await database.db.selectFrom('devices').select('id').execute()).toEqual([{ id: 'a' }]);
+  });
 });
