@@ -44,7 +44,9 @@ function isPushedOffList(chosen: TransitOption, options: readonly TransitOption[
   if (options.some(({ id }) => id === chosen.id)) return false;
   const rides = options.filter(({ mode }) => mode !== 'walk');
   const laterCount = rides.filter(({ departAt }) => epochMs(departAt) > epochMs(chosen.departAt)).length;
-  return laterCount === MAX_RIDE_OPTIONS || laterCount === Math.max(rides.length, MAX_RIDE_OPTIONS);
+  const isBeforeLaterList = laterCount === MAX_RIDE_OPTIONS;
+  const isBeforeBothLists = laterCount > MAX_RIDE_OPTIONS && laterCount === rides.length;
+  return isBeforeLaterList || isBeforeBothLists;
 }
 
 /** Returns the latest of `open` with `COMFORTABLE_SPARE_MIN` to spare, or else the one that leaves first. */
