@@ -6,7 +6,7 @@ import { useIsForeground } from './useIsForeground';
 const TICK_INTERVAL_MS = 1_000;
 
 /**
- * Calls `onTick` immediately and then every second, while the screen is focused and the app is in the foreground.
+ * Calls `onTick` after the render and then every second, while the screen is focused and the app in the foreground.
  * A change of focus causes no re-render. `onTick` must be memoized: a new reference restarts the timer.
  */
 export function useScreenTick(onTick: (isFirstTick: boolean) => void): void {
@@ -14,9 +14,12 @@ export function useScreenTick(onTick: (isFirstTick: boolean) => void): void {
   useFocusEffect(
     useCallback(() => {
       if (!isForeground) return undefined;
-      onTick(true);
-      const timer = setInterval(() => onTick(false), TICK_INTERVAL_MS);
-      return () => clearInterval(timer);
+      const firstTimer = setTimeout(() => onTick(true), 0);
+      const repeatTimer = setInterval(() => onTick(false), TICK_INTERVAL_MS);
+      return () => {
+        clearTimeout(firstTimer);
+        clearInterval(repeatTimer);
+      };
     }, [isForeground, onTick]),
   );
 }

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Palette, type PaletteName, palettes } from './palettes';
+import { mapValues } from '../lib/mapValues';
 
 export const PaletteContext = createContext<PaletteName>('light');
 
@@ -10,13 +11,12 @@ export function useTheme(): { name: PaletteName; dark: boolean; colors: Palette 
   return { name, dark: name !== 'light', colors: palettes[name] };
 }
 
-/** Creates a hook that returns the style sheet for the current palette. Sheets are cached per palette. */
+/** Creates a hook that returns the style sheet for the current palette. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Palette) => Styles,
 ) {
-  const sheets: Partial<Record<PaletteName, Styles>> = {};
+  const sheets = mapValues(palettes, (colors) => StyleSheet.create(buildStyles(colors)));
   return function useStyles(): Styles {
-    const name = use(PaletteContext);
-    return (sheets[name] ??= StyleSheet.create(buildStyles(palettes[name])));
+    return sheets[use(PaletteContext)];
   };
 }

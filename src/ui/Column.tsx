@@ -1,5 +1,6 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { mapValues } from '../lib/mapValues';
 import { spacing } from '../theme/tokens';
 
 interface Props extends ViewProps {
@@ -9,5 +10,9 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...rest }: Props) {
-  return <View {...rest} style={[gap && { gap: spacing[gap] }, fill && { flex: 1 }, style]} />;
+  return <View {...rest} style={[gap && gapStyles[gap], fill && styles.fill, style]} />;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));

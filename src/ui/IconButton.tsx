@@ -1,4 +1,4 @@
-import type { PressableProps } from 'react-native';
+import { type PressableProps, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { TouchTarget } from './TouchTarget';
@@ -12,8 +12,10 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
 
 export function IconButton({ icon, label, color = 'accent', ...rest }: Props) {
   return (
-    <TouchTarget aria-label={label} {...rest} style={{ alignItems: 'center' }}>
+    <TouchTarget aria-label={label} {...rest} style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </TouchTarget>
   );
 }
+
+const styles = StyleSheet.create({ button: { alignItems: 'center' } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { mapValues } from '../lib/mapValues';
 import { spacing } from '../theme/tokens';
 
 interface Props extends ViewProps {
@@ -11,12 +12,7 @@ interface Props extends ViewProps {
 }
 
 export function Row({ gap = 'sm', wrap, spread, style, ...rest }: Props) {
-  return (
-    <View
-      {...rest}
-      style={[styles.row, { columnGap: spacing[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
-    />
-  );
+  return <View {...rest} style={[styles.row, gapStyles[gap], wrap && styles.wrap, spread && styles.spread, style]} />;
 }
 
 const styles = StyleSheet.create({
@@ -24,3 +20,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap', rowGap: spacing.xs },
   spread: { justifyContent: 'space-between' },
 });
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (columnGap) => ({ columnGap })));

@@ -1,5 +1,4 @@
 import { directionOf, filterUpcoming, type Sailing } from '@dockward/core';
-import { useDeferredValue } from 'react';
 
 import { NearTerminalBanner } from './NearTerminalBanner';
 import { NextLikelyBoat } from './NextLikelyBoat';
@@ -8,6 +7,7 @@ import { SailingHeading } from './SailingHeading';
 import { useSavePrediction } from './useSavePrediction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useI18n } from '../../hooks/useI18n';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useNow } from '../../hooks/useNow';
 import { usePlan } from '../../hooks/usePlans';
 import { getDirectionSailings, type Schedule } from '../../hooks/useSchedule';
@@ -52,8 +52,7 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
   const result = usePlan(sailing, schedule, now);
   const isLocationUnavailable = useIsLocationUnavailable();
   useSavePrediction(result);
-  // False on the first render, so the odds paint before the content below the fold is rendered.
-  const showsBelowFold = useDeferredValue(true, false);
+  const isFirstFrame = useIsFirstFrame();
 
   const { plan, mode, travel } = result;
   const direction = directionOf(sailing);
@@ -66,13 +65,13 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
       <SailingHeading sailing={sailing} date={date} now={now} />
       <PlanCard result={result} now={now} />
       {plan.state === 'planned' && <LeaveEarlyBanner sailing={sailing} plan={plan} now={now} />}
-      {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
-      <ArmReminder sailing={sailing} plan={plan} />
     </>
   );
 
   const tripOptions = (
     <>
+      {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
+      <ArmReminder sailing={sailing} plan={plan} />
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
       {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
       {!isPane && <ApproximateLocationBanner />}
@@ -115,10 +114,10 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
         first={
           <>
             {summary}
-            {showsBelowFold && tripOptions}
+            {!isFirstFrame && tripOptions}
           </>
         }
-        second={showsBelowFold && details}
+        second={!isFirstFrame && details}
         stacked={isPane}
       />
     </ScrollContent>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useI18n } from '../../hooks/useI18n';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useCalendarDate } from '../../hooks/useNow';
 import { spacing } from '../../theme/tokens';
 import { Chip } from '../../ui/Chip';
@@ -17,10 +18,11 @@ interface Props {
 export function DatePicker({ dates, value, now, onChange }: Props) {
   const { t, formatWeekday, formatMonthDay } = useI18n();
   const today = useCalendarDate(now);
+  const renderedDates = useIsFirstFrame() ? dates.slice(0, 1) : dates;
   return (
     <View style={styles.edgeToEdge}>
       <ChipRow label={t('sailings.day')}>
-        {dates.map((date) => (
+        {renderedDates.map((date) => (
           <Chip
             key={date}
             label={date === today ? t('common.today') : formatWeekday(date)}

@@ -1,10 +1,11 @@
 import { filterUpcoming, isPastSailing, type Sailing } from '@dockward/core';
 import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SailingRow } from './SailingRow';
 import { useI18n } from '../../hooks/useI18n';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefetchTravel } from '../../hooks/useRefetchTravel';
 import type { Schedule } from '../../hooks/useSchedule';
@@ -16,9 +17,6 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Skeleton } from '../../ui/Skeleton';
 import { getCandidateSailings } from '../odds/useFirstLikelyPlan';
-
-/** These rows render in the list header. FlashList needs several layout passes for its items, so those wait a frame. */
-const LEADING_ROW_COUNT = 2;
 
 interface Props {
   sailings: Sailing[];
@@ -51,8 +49,10 @@ export function SailingList({
   );
   const [showsPast, setShowsPast] = useState(false);
   const visibleSailings = showsPast ? sailings : sailings.filter((sailing) => !isPastSailing(sailing, now));
-  const isFirstFrame = useDeferredValue(false, true);
   const hiddenCount = sailings.length - visibleSailings.length;
+  // FlashList needs several layout passes for its items, so they wait a frame and the first row is in the header.
+  const [firstSailing, ...laterSailings] = visibleSailings;
+  const isFirstFrame = useIsFirstFrame();
 
   function renderEmpty() {
     if (!schedule.data) return schedule.errorCode ? null : <Skeleton height={92} count={5} />;
@@ -99,7 +99,7 @@ export function SailingList({
   return (
     <FlashList
       {...pullToRefresh}
-      data={isFirstFrame ? [] : visibleSailings.slice(LEADING_ROW_COUNT)}
+      data={isFirstFrame ? [] : laterSailings}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderRow(item)}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -107,11 +107,7 @@ export function SailingList({
       ListHeaderComponent={
         <>
           {controls}
-          {visibleSailings.length > 0
-            ? visibleSailings
-                .slice(0, LEADING_ROW_COUNT)
-                .map((sailing) => <Fragment key={sailing.id}>{renderRow(sailing)}</Fragment>)
-            : renderEmpty()}
+          {firstSailing ? renderRow(firstSailing) : renderEmpty()}
         </>
       }
     />
