@@ -50,8 +50,6 @@ export function SailingList({
   const [showsPast, setShowsPast] = useState(false);
   const visibleSailings = showsPast ? sailings : sailings.filter((sailing) => !isPastSailing(sailing, now));
   const hiddenCount = sailings.length - visibleSailings.length;
-  // FlashList needs several layout passes for its items, so they wait a frame and the first row is in the header.
-  const [firstSailing, ...laterSailings] = visibleSailings;
   const isFirstFrame = useIsFirstFrame();
 
   function renderEmpty() {
@@ -96,25 +94,33 @@ export function SailingList({
     </Column>
   );
 
+  // FlashList mounts in several synchronous layout passes, so the first frame is a static copy of its top.
+  if (isFirstFrame) {
+    const [firstSailing] = visibleSailings;
+    return (
+      <Column style={[styles.content, styles.inert]}>
+        {controls}
+        {firstSailing ? renderRow(firstSailing) : renderEmpty()}
+      </Column>
+    );
+  }
+
   return (
     <FlashList
       {...pullToRefresh}
-      data={isFirstFrame ? [] : laterSailings}
+      data={visibleSailings}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderRow(item)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          {controls}
-          {firstSailing ? renderRow(firstSailing) : renderEmpty()}
-        </>
-      }
+      ListHeaderComponent={controls}
+      ListEmptyComponent={renderEmpty()}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  inert: { pointerEvents: 'none' },
   header: { paddingBottom: spacing.xs },
 });
