@@ -65,13 +65,13 @@ export function SailingPlan({ sailing, date, schedule, isPane }: Props) {
       <SailingHeading sailing={sailing} date={date} now={now} />
       <PlanCard result={result} now={now} />
       {plan.state === 'planned' && <LeaveEarlyBanner sailing={sailing} plan={plan} now={now} />}
+      {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
+      <ArmReminder sailing={sailing} plan={plan} />
     </>
   );
 
   const tripOptions = (
     <>
-      {isBoardable && plan.state !== 'noCars' && <TripReadouts result={result} now={now} />}
-      <ArmReminder sailing={sailing} plan={plan} />
       {upcoming[0] === sailing && <NearTerminalBanner terminal={direction.from} />}
       {!isPane && <FarSideBanner travel={travel.data} direction={direction} />}
       {!isPane && <ApproximateLocationBanner />}
