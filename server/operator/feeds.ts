@@ -57,6 +57,8 @@ export interface BulletinReport {
   effects: BulletinEffect[];
   /** The text says that all service runs again, which reverses the cancellations of its earlier versions. */
   restoresService: boolean;
+  /** The text names a day other than that of `publishedAt`. */
+  namesOtherDay: boolean;
 }
 
 export interface PastDeparture {

@@ -1,12 +1,34 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { type Bulletin, isStale, listBulletinEffects, type PublishedEffect, type RouteId } from '@dockward/core';
+import {
+  type Bulletin,
+  type BulletinEffect,
+  isStale,
+  listBulletinEffects,
+  type PublishedEffect,
+  type RouteId,
+} from '@dockward/core';
 
 import type { BoardState, BulletinRecord } from './state';
 import type { BulletinReport } from '../operator/feeds';
-import { pacificIso } from '../pacific';
+import { pacificIso, serviceDate } from '../pacific';
 
 type BulletinRecords = BoardState['bulletins'];
+
+const formatTimeOfDay = (time: Date) => pacificIso(time).slice(11, 16);
+
+/** The effects of `edited`. A sailing that `previous` listed for today stays today's, however late the edit is. */
+function restoreSailingDates(edited: BulletinRecord, previous: BulletinRecord | undefined): BulletinEffect[] {
+  const today = serviceDate(edited.publishedAt);
+  const listedTimes = (previous?.effects ?? [])
+    .flatMap((effect) => ('scheduledDepart' in effect ? [effect.scheduledDepart] : []))
+    .filter((time) => serviceDate(time) === today);
+  return edited.effects.map((effect) => {
+    if (!('scheduledDepart' in effect)) return effect;
+    const listedTime = listedTimes.find((time) => formatTimeOfDay(time) === formatTimeOfDay(effect.scheduledDepart));
+    return { ...effect, scheduledDepart: listedTime ?? effect.scheduledDepart };
+  });
+}
 
 /** An edit that omits a cancellation or a reversal does not undo it, so those stay in a record of their own. */
 function archiveOmittedEffects(bulletins: BulletinRecords, edited: BulletinRecord, now: Date): void {
@@ -45,8 +67,9 @@ export function recordBulletins(
     throw new Error('The bulletins reply is empty');
   }
   for (const bulletin of listed) bulletins.set(bulletin.id, { ...bulletin, withdrawnAt: now });
-  for (const { restoresService, ...report } of reports) {
+  for (const { restoresService, namesOtherDay, ...report } of reports) {
     const record = { ...report, withdrawnAt: null };
+    if (!namesOtherDay) record.effects = restoreSailingDates(record, bulletins.get(record.id));
     if (restoresService) removeUpcomingCancellations(bulletins, record);
     archiveOmittedEffects(bulletins, record, now);
     bulletins.set(record.id, record);

@@ -26,7 +26,7 @@ export interface Timetable {
   entries: TimetableEntry[];
 }
 
-export interface BulletinRecord extends Omit<BulletinReport, 'restoresService'> {
+export interface BulletinRecord extends Omit<BulletinReport, 'restoresService' | 'namesOtherDay'> {
   /** When the feed stopped listing this version of the bulletin. */
   withdrawnAt: Date | null;
 }

@@ -14,6 +14,7 @@ test('a notice is converted field by field', () => {
     publishedAt: parsePacificTime('12:00'),
     effects: [],
     restoresService: false,
+    namesOtherDay: false,
   });
 });
 

@@ -99,6 +99,21 @@ describe('editing a cancellation', () => {
   });
 });
 
+test.each([
+  ['repeats its text', CANCELLATION.title, false],
+  ['names tomorrow', 'Sea/BI - The 1300 SEA>BI is cancelled tomorrow.', true],
+])("an evening edit that %s decides whether tomorrow's boat is cancelled", async (_description, title, expected) => {
+  const script = { sailings: [{ at: inMinutes(60) }, { at: inMinutes(25 * 60) }], bulletins: [CANCELLATION] };
+  const server = await startScriptedServer(script);
+
+  script.bulletins = [{ id: CANCELLATION.id, title }];
+  await server.step(10 * 60);
+  await server.step(1);
+
+  const tomorrow = (await server.get('/sailings?route=sea-bi&date=2027-01-13')).json();
+  expect(tomorrow.sailings).toMatchObject([{ cancelled: expected }]);
+});
+
 test('a cancellation survives a restart after the feed has dropped its bulletin', async () => {
   const server = await startScriptedServer({ sailings, bulletins: [CANCELLATION] });
 

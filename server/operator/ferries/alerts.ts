@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { BulletinReport } from '../feeds';
 import { readReply, rowsOf } from '../wire';
-import { isServiceRestored, parseEffects } from './effects';
+import { isServiceRestored, namesOtherDay, parseEffects } from './effects';
 import { Id, PlainText, RealDate } from './fields';
 import { isSingleRoute, routesNumbered } from './routes';
 
@@ -49,6 +49,7 @@ export function readAlerts(body: unknown): BulletinReport[] {
         publishedAt,
       }),
       restoresService: isServiceRestored(fullText, publishedAt),
+      namesOtherDay: namesOtherDay(fullText, publishedAt),
     };
   });
 }

@@ -70,7 +70,7 @@ const getDepartureKey = (effect: SailingEffect) => `${effect.departTerminalId} $
 export function parseCancellations(sentences: string[], context: BulletinContext): SailingEffect[] {
   const statements = findStatements(sentences);
   const listedMinutes = statements.flatMap(({ list }) => parseSailingList(list)).map(({ minuteOfDay }) => minuteOfDay);
-  const resolveTime = createTimeResolver(sentences, [...new Set(listedMinutes)], context.publishedAt);
+  const resolveTime = createTimeResolver(sentences, listedMinutes, context.publishedAt);
   const effects = statements.flatMap(({ kind, sentence, list }) =>
     parseSailingList(list).flatMap((mention) => {
       const scheduledDepart = resolveTime(sentence, mention.minuteOfDay);

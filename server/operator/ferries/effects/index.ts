@@ -20,6 +20,10 @@ export function isServiceRestored(text: string, publishedAt: Date): boolean {
   return filterCurrentFacts(splitSentences(text), publishedAt).some((sentence) => SERVICE_RESTORED.test(sentence));
 }
 
+export function namesOtherDay(text: string, publishedAt: Date): boolean {
+  return splitSentences(text).some((sentence) => mentionsOtherDay(sentence, publishedAt));
+}
+
 /**
  * The effects that a bulletin's plain text states as fact. Each parser accepts a closed grammar, so any other wording
  * has no effect.
