@@ -11,11 +11,13 @@ import {
   isPushReserved,
   MAX_LIVE_REMINDERS,
   metresBetween,
+  minutesBetween,
   type Point,
   rearmForNewTrip,
   type Reminder,
   type ReminderPatch,
   type ReminderRequest,
+  WINDOW_SHIFT_MIN,
 } from '@dockward/core';
 
 import { evaluateReminders, getDeviceUsage, isStatusOutdated, listOpenTargets } from './evaluate';
@@ -31,24 +33,22 @@ import {
   upsertReminder,
 } from './repository';
 import { serializeReminder } from './serialize';
-import { fetchTripPlan, getUpdatedEstimate } from './tripPlan';
+import { fetchEditedTripPlan, fetchTripPlan, getUpdatedEstimate } from './tripPlan';
 import { serviceDate } from '../pacific';
 
 /** Origins this close are one start point, so that a retry from a newer position fix is not a new trip. */
 const SAME_ORIGIN_RADIUS_M = 500;
 
-function isSameTrip(first: ReminderSettings, second: ReminderSettings): boolean {
+function isSameTrip(first: ReminderRecord, second: ReminderRecord): boolean {
   const hasMoved = first.origin && second.origin && metresBetween(first.origin, second.origin) > SAME_ORIGIN_RADIUS_M;
-  return (
-    !hasMoved &&
-    first.mode === second.mode &&
-    first.placeId === second.placeId &&
-    first.transitOption?.id === second.transitOption?.id
-  );
+  // Choosing the connection that was the default changes `transitOption`, but not the leave-by.
+  const shiftMin = Math.abs(minutesBetween(first.status.estimate.leaveBy, second.status.estimate.leaveBy));
+  const isOtherConnection = first.transitOption?.id !== second.transitOption?.id && shiftMin >= WINDOW_SHIFT_MIN;
+  return !hasMoved && !isOtherConnection && first.mode === second.mode && first.placeId === second.placeId;
 }
 
 function rearmIfTripChanged(existing: ReminderRecord, updated: ReminderRecord, now: Date): ReminderRecord {
-  if (isSameTrip(existing, updated)) return updated;
+  if (!existing.endedAt && isSameTrip(existing, updated)) return updated;
   return { ...updated, status: rearmForNewTrip(updated.status, updated.leadMin, now) };
 }
 
@@ -144,7 +144,7 @@ export async function updateReminder(
   const isRiderEdit = isTripChoice || 'bufferMin' in fields;
 
   const edited = { ...getLiveReminder(await findReminders(context.db, [deviceId]), id), ...changes };
-  const plan = hasOrigin || isRiderEdit ? await fetchTripPlan(context, edited.sailingId, edited) : null;
+  const plan = hasOrigin || isRiderEdit ? await fetchEditedTripPlan(context, edited) : null;
 
   return saveReminder(context, deviceId, (reminders, now) => {
     const existing = getLiveReminder(reminders, id);

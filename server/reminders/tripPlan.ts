@@ -3,6 +3,7 @@ import {
   effectiveDeparture,
   evaluateTrip,
   getSailingStatus,
+  isDelayGap,
   parseSailingId,
   planningDates,
   planTrip,
@@ -61,6 +62,19 @@ export async function fetchTripPlan(
   const plan = planTrip(trip, now);
   if (plan.state !== 'planned') throw createRefusal('no_connection');
   return { trip, travelKey: getTravelKey(settings), estimate: createEstimate(trip, plan) };
+}
+
+/** Like `fetchTripPlan`, for a live reminder. During a gap in its sailing's delay, the refusal is a temporary one. */
+export async function fetchEditedTripPlan(
+  context: ReminderContext,
+  reminder: ReminderRecord & { origin: Point },
+): Promise<TripPlan> {
+  const sailing = context.board.getSailing(reminder.sailingId);
+  const isPending = sailing && !sailing.departed && !sailing.cancelled;
+  if (isPending && isDelayGap(reminder.status.estimate, sailing, context.clock.now())) {
+    throw new Refusal('unavailable', "The sailing's delay is not known just now. Try again shortly.");
+  }
+  return fetchTripPlan(context, reminder.sailingId, reminder);
 }
 
 /** The estimate that replaces that of `existing`. With unchanged travel inputs, an outage cannot shorten the trip. */

@@ -14,7 +14,7 @@ let proxy;
 let server;
 let client;
 
-// Only `setTimeout` is fake: the driver's timeouts fire when a test advances them, and never because of machine load.
+// Only the timers are fake: the driver's timeouts fire when a test advances them, and never because of machine load.
 beforeEach(async () => {
   database = closeAfterTest(await throwawayDatabase());
   proxy = closeAfterTest(await startDatabaseProxy(database.url));

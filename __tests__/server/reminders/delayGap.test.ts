@@ -1,5 +1,5 @@
 import { delayed, inMinutes } from '../../../dev/fixtures/rows';
-import { SAILING, startReminderServer } from '../../support/reminderServer';
+import { getErrorSummary, SAILING, startReminderServer } from '../../support/reminderServer';
 
 let server;
 beforeEach(async () => {
@@ -38,6 +38,14 @@ describe('when a 60-minute bulletin is withdrawn 5 minutes after the scheduled t
     await server.advanceMinutes(2);
 
     expect(await server.getReminder()).toMatchObject({ state: 'notified', leaveBy: inMinutes(130) });
+  });
+
+  test('an edit is refused as unavailable, not as departed', async () => {
+    const { id } = await server.getReminder();
+
+    const response = await server.sendRequest('PATCH', `/reminders/${id}`, { bufferMin: 15 });
+
+    expect(getErrorSummary(response)).toEqual([503, 'unavailable']);
   });
 
   test('a departure ends the reminder', async () => {

@@ -1,5 +1,5 @@
-import { aBus } from '../../../dev/fixtures/rows';
-import { getErrorSummary, startReminderServer } from '../../support/reminderServer';
+import { aBus, delayed } from '../../../dev/fixtures/rows';
+import { getErrorSummary, SAILING, startReminderServer } from '../../support/reminderServer';
 
 const WORK = { placeId: 'work', originLat: 47.65, originLon: -122.53 };
 
@@ -58,6 +58,28 @@ describe('after "Time to leave"', () => {
         { id: `${id}:timeToLeave:2`, status: 'upcoming' },
       ],
     });
+  });
+
+  test('arming an ended reminder for a boat that turns out late gives one more', async () => {
+    await armAndAlert();
+    await server.advanceMinutes(60);
+    server.setSailing(delayed(SAILING, 60));
+
+    await server.armReminder();
+    await server.advanceMinutes(15);
+
+    expect(countAlerts()).toBe(2);
+  });
+
+  test('choosing the bus that was the default gives no more', async () => {
+    server.transit.options = [aBus(70, 84)];
+    const id = await armAndAlert({ mode: 'transit' });
+    server.transit.options = [aBus(73, 87)];
+
+    await server.sendRequest('PATCH', `/reminders/${id}`, { transitOption: aBus(73, 87) });
+    await server.advanceMinutes(5);
+
+    expect(countAlerts()).toBe(1);
   });
 
   test('a rider who moves gets no more', async () => {

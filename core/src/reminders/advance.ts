@@ -20,7 +20,7 @@ import {
 } from '../model/reminders';
 import { minutesBetween } from '../time';
 
-const WINDOW_SHIFT_MIN = 5;
+export const WINDOW_SHIFT_MIN = 5;
 const WINDOW_NOTICE_INTERVAL_MIN = 10;
 
 /** A device's use of its limits in the current service day, as seen from one of its reminders. */

@@ -68,7 +68,7 @@ export function createEstimate(trip: Pick<Trip, 'sailing' | 'mode'>, plan: Plann
 }
 
 /** Whether the delay has dropped so far that the departure is past, though the previous departure time is not. */
-function isDelayGap(previous: TripEstimate, sailing: Sailing, now: Date): boolean {
+export function isDelayGap(previous: TripEstimate, sailing: Sailing, now: Date): boolean {
   return effectiveDeparture(sailing) < now && now <= getDepartureTime(previous);
 }
 
