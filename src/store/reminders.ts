@@ -12,9 +12,10 @@ type ArmDefaults = z.infer<typeof ArmDefaults>;
 const MirroredNotice = z.object({
   reminderId: z.string(),
   fireAtMs: z.number(),
-  /** `leaveBy` and `obstacle` are what the notification's text reports. */
+  /** The remaining fields are what the notification's text reports. */
   leaveBy: IsoTime,
   obstacle: TripObstacle.nullable(),
+  hasLeaveEarly: z.boolean(),
 });
 export type MirroredNotice = z.infer<typeof MirroredNotice>;
 

@@ -81,6 +81,22 @@ describe('after "Time to leave" fired with outdated text', () => {
     expect(getLastBody()).toBe('2:00 PM Bainbridge to Seattle: No connection reaches the terminal in time.');
   });
 
+  test('a Leave early that the text lacked is presented once', async () => {
+    await syncReminder({ ...createMovedFields(70), percent: 30, leaveEarlyAt: inMinutes(58) });
+    await syncReminders(services);
+
+    expect(getPresentedTitles()).toEqual(['timeToLeave', 'Leave early']);
+    expect(getLastBody()).toBe('2:00 PM Bainbridge to Seattle: 30% Unlikely. Leave early: 12:58 PM.');
+  });
+
+  test('a Leave early that the server still owes is left to the server', async () => {
+    const notices = [createNotice('timeToLeave', 'issued', 50), createNotice('leaveEarly', 'upcoming', 55)];
+
+    await syncReminder({ ...createMovedFields(70), leaveEarlyAt: inMinutes(60), notices });
+
+    expect(getPresentedTitles()).toEqual(['timeToLeave']);
+  });
+
   test('nothing is presented once both times have passed', async () => {
     services.clock.advance(19);
 

@@ -1,6 +1,7 @@
-import { planTrip, type Point, type TransitOption, type TravelMode } from '@dockward/core';
+import { type Notice, planTrip, type Point, type TransitOption, type TravelMode } from '@dockward/core';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { hasAlerted } from './reminderFields';
 import { createTravelRequest } from '../../hooks/travelRequest';
 import { useFeed } from '../../hooks/useFeed';
 import { useI18n } from '../../hooks/useI18n';
@@ -17,8 +18,8 @@ import { formatLeaveEarly } from '../odds/planText';
 
 interface Props {
   sailingId: string;
-  /** True if "Time to leave" has been issued for this reminder. */
-  isAlertSent: boolean;
+  /** The notices of the reminder being edited. */
+  notices: Notice[];
   /** True if the mode or the start point differs from the reminder's. */
   isNewTrip: boolean;
   mode: TravelMode;
@@ -28,7 +29,7 @@ interface Props {
 }
 
 /** When the alerts will fire for the form's values. `origin` may differ from the app's current start point. */
-export function AlertPreview({ sailingId, isAlertSent, isNewTrip, mode, origin, transitOption, leadMin }: Props) {
+export function AlertPreview({ sailingId, notices, isNewTrip, mode, origin, transitOption, leadMin }: Props) {
   const i18n = useI18n();
   const { t, formatTime } = i18n;
   const { feeds } = useServices();
@@ -40,6 +41,8 @@ export function AlertPreview({ sailingId, isAlertSent, isNewTrip, mode, origin, 
   const travel = resolveTravel(useFeed(travelStore, request, PREDICTION_REFRESH_MS).data, transitOption);
   const plan = sailing && planTrip({ sailing, mode, travel, bufferMin }, now);
 
+  const isAlertSent = hasAlerted({ notices });
+  const isEarlyAlertSent = notices.some(({ kind, status }) => kind === 'leaveEarly' && status !== 'upcoming');
   const sentText = <Text color="muted">{t('reminders.preview.alerted')}</Text>;
   if (isAlertSent && !isNewTrip) return sentText;
   if (plan?.state === 'noRoute') return <InlineNote tone="warning" label={t(`common.errors.${plan.code}`)} />;
@@ -52,7 +55,7 @@ export function AlertPreview({ sailingId, isAlertSent, isNewTrip, mode, origin, 
 
   function formatEarlyAlert(leaveAt: Date): string {
     const earlyAlertAt = subMinutes(leaveAt, leadMin);
-    if (earlyAlertAt <= now) return formatLeaveEarly(i18n, leaveAt, now);
+    if (isEarlyAlertSent || earlyAlertAt <= now) return formatLeaveEarly(i18n, leaveAt, now);
     return t('reminders.preview.early', { time: formatTime(earlyAlertAt) });
   }
 

@@ -4,7 +4,6 @@ import type { PropsWithChildren } from 'react';
 import { AlertPreview } from './AlertPreview';
 import { ExactAlarmBanner } from './ExactAlarmBanner';
 import { PermissionBanner } from './PermissionBanner';
-import { hasAlerted } from './reminderFields';
 import { type ReminderFormOptions, useReminderForm } from './useReminderForm';
 import { useI18n } from '../../hooks/useI18n';
 import { Banner } from '../../ui/Banner';
@@ -48,7 +47,7 @@ export function ReminderSheet({ title, onClose, onSaved, children, ...options }:
         {start && (
           <AlertPreview
             sailingId={options.sailingId}
-            isAlertSent={isEditing && hasAlerted(reminder)}
+            notices={reminder?.notices ?? []}
             isNewTrip={form.isNewTrip}
             mode={form.mode}
             origin={start.origin}

@@ -1,4 +1,12 @@
-import { bandOf, epochMs, isLiveState, minutesBetween, offsetOf, type Reminder } from '@dockward/core';
+import {
+  bandOf,
+  epochMs,
+  isLiveState,
+  minutesBetween,
+  offsetOf,
+  type Reminder,
+  WINDOW_SHIFT_MIN,
+} from '@dockward/core';
 
 import { getCurrentReminder, getSailingKey, hasAlerted } from './reminderFields';
 import { formatSailingTime } from './reminderText';
@@ -8,37 +16,43 @@ import type { MirroredNotice } from '../../store/reminders';
 import { formatLeaveEarly, isDue } from '../odds/planText';
 import { describeDirection } from '../sailings/sailingText';
 
-const MIN_CORRECTION_SHIFT_MIN = 5;
-
-function findLastFired(reminderId: string, entries: MirroredNotice[], now: Date): MirroredNotice | undefined {
+/** Oldest first. */
+function listFiredNotices(reminderId: string, entries: MirroredNotice[], now: Date): MirroredNotice[] {
   return entries
     .filter((entry) => entry.reminderId === reminderId && entry.fireAtMs <= now.getTime())
-    .sort((a, b) => a.fireAtMs - b.fireAtMs)
-    .at(-1);
+    .sort((a, b) => a.fireAtMs - b.fireAtMs);
 }
 
-function needsCorrection(reminder: Reminder, reported: MirroredNotice, now: Date): boolean {
-  if (!isLiveState(reminder.state) || !hasAlerted(reminder) || isDue(new Date(reported.leaveBy), now)) return false;
+function hasUnreportedChange(reminder: Reminder, reported: MirroredNotice): boolean {
   if (reminder.obstacle) return reminder.obstacle !== reported.obstacle;
 
   // The server issues "Window changed" itself for a shift from `lastLeaveBy`.
   const isKnownToServer = epochMs(reported.leaveBy) <= epochMs(reminder.lastLeaveBy);
-  return !isKnownToServer && minutesBetween(reminder.leaveBy, reported.leaveBy) >= MIN_CORRECTION_SHIFT_MIN;
+  return !isKnownToServer && minutesBetween(reminder.leaveBy, reported.leaveBy) >= WINDOW_SHIFT_MIN;
+}
+
+function hasUnreportedLeaveEarly({ leaveEarlyAt, notices }: Reminder, firedNotices: MirroredNotice[]): boolean {
+  const isScheduled = notices.some(({ kind, status }) => kind === 'leaveEarly' && status === 'upcoming');
+  return leaveEarlyAt !== null && !isScheduled && !firedNotices.some(({ hasLeaveEarly }) => hasLeaveEarly);
+}
+
+function formatOdds(i18n: I18n, { leaveEarlyAt, percent, timeOnly }: Reminder, now: Date): string {
+  const sentences = [
+    `${percent}% ${i18n.t(`odds.band.${bandOf(percent)}`)}`,
+    timeOnly && i18n.t('odds.timeOnlyShort'),
+    leaveEarlyAt && formatLeaveEarly(i18n, new Date(leaveEarlyAt), now),
+  ];
+  return `${sentences.filter(Boolean).join('. ')}.`;
 }
 
 function formatChange(i18n: I18n, reminder: Reminder, reported: MirroredNotice, now: Date): string {
   const { t, formatTime } = i18n;
-  const { leaveBy, leaveEarlyAt, obstacle, percent, timeOnly } = reminder;
+  const { leaveBy, obstacle } = reminder;
   if (obstacle) return t(obstacle === 'noCars' ? 'common.errors.no_cars' : 'common.errors.no_connection');
 
+  const key = isDue(new Date(leaveBy), now) ? 'reminders.correction.leaveNow' : 'reminders.correction.leaveBy';
   const times = { time: formatTime(leaveBy), previousTime: formatTime(reported.leaveBy) };
-  const sentences = [
-    t(isDue(new Date(leaveBy), now) ? 'reminders.correction.leaveNow' : 'reminders.correction.leaveBy', times),
-    `${percent}% ${t(`odds.band.${bandOf(percent)}`)}`,
-    timeOnly && t('odds.timeOnlyShort'),
-    leaveEarlyAt && formatLeaveEarly(i18n, new Date(leaveEarlyAt), now),
-  ];
-  return `${sentences.filter(Boolean).join('. ')}.`;
+  return `${t(key, times)}. ${formatOdds(i18n, reminder, now)}`;
 }
 
 /**
@@ -51,16 +65,23 @@ export function createCorrection(
   now: Date,
 ): LocalNotification | null {
   const reminder = getCurrentReminder(storedReminder, mirroredNotices, now);
-  const reported = findLastFired(reminder.id, Object.values(mirroredNotices), now);
-  if (!reported || !needsCorrection(reminder, reported, now)) return null;
+  if (!isLiveState(reminder.state) || !hasAlerted(reminder)) return null;
+
+  const firedNotices = listFiredNotices(reminder.id, Object.values(mirroredNotices), now);
+  const reported = firedNotices.at(-1);
+  if (!reported || isDue(new Date(reported.leaveBy), now)) return null;
+
+  const hasChanged = hasUnreportedChange(reminder, reported);
+  if (!hasChanged && !hasUnreportedLeaveEarly(reminder, firedNotices)) return null;
 
   const i18n = createI18n(reminder.language, reminder.hour12, { offsetMin: offsetOf(reminder.leaveBy), change: null });
   const sailingTime = formatSailingTime(i18n, reminder.scheduledDepart);
   const direction = describeDirection(i18n, getSailingKey(reminder).direction);
+  const detail = hasChanged ? formatChange(i18n, reminder, reported, now) : formatOdds(i18n, reminder, now);
   return {
     id: `${reminder.id}:correction`,
     sailingId: reminder.sailingId,
-    title: i18n.t('reminders.correction.title'),
-    body: `${sailingTime} ${direction}: ${formatChange(i18n, reminder, reported, now)}`,
+    title: i18n.t(hasChanged ? 'reminders.correction.title' : 'reminders.correction.earlyTitle'),
+    body: `${sailingTime} ${direction}: ${detail}`,
   };
 }

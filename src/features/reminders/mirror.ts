@@ -75,6 +75,7 @@ async function submitNotice(
     fireAtMs: isDue ? nowMs : epochMs(notice.dueAt),
     leaveBy: notice.status === 'issued' ? reminder.lastLeaveBy : reminder.leaveBy,
     obstacle: reminder.obstacle,
+    hasLeaveEarly: reminder.leaveEarlyAt !== null,
   };
   if (!shallow(entry, previousEntry)) setMirroredNotice(notice.id, entry);
 }
@@ -86,7 +87,8 @@ async function presentCorrection({ notifications, clock }: MirrorServices, remin
 
   await notifications.presentNotification(correction);
   const { id: reminderId, leaveBy, obstacle } = reminder;
-  setMirroredNotice(correction.id, { reminderId, fireAtMs: now.getTime(), leaveBy, obstacle });
+  const hasLeaveEarly = reminder.leaveEarlyAt !== null;
+  setMirroredNotice(correction.id, { reminderId, fireAtMs: now.getTime(), leaveBy, obstacle, hasLeaveEarly });
 }
 
 /**

@@ -35,6 +35,7 @@ export const reminders = {
   },
   correction: {
     title: 'Window changed',
+    earlyTitle: 'Leave early',
     leaveBy: 'leave by %{time} (was %{previousTime})',
     leaveNow: 'leave now (was %{previousTime})',
   },

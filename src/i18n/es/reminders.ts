@@ -37,6 +37,7 @@ export const reminders: typeof english = {
   },
   correction: {
     title: 'Cambió tu hora de salir',
+    earlyTitle: 'Sal antes',
     leaveBy: 'nueva hora de salir, %{time} (antes %{previousTime})',
     leaveNow: 'sal ahora (antes %{previousTime})',
   },
