@@ -8,7 +8,6 @@ import { CAMERA_ANIMATION_MS } from './constants';
 import { buildChartStyle } from './style';
 import type { CameraController } from './useCamera';
 import { useChartTheme } from './useChartTheme';
-import { useI18n } from '../hooks/useI18n';
 import type { CameraPosition, ChartViewProps } from '../services/chart';
 import { useServices } from '../services/services';
 import { radius, spacing } from '../theme/tokens';
@@ -35,7 +34,6 @@ export function Chart({
   children,
 }: PropsWithChildren<Props>) {
   const { Chart: ChartView } = useServices();
-  const { t } = useI18n();
   const theme = useChartTheme();
   const isMotionReduced = useReducedMotion();
   const [hasFailed, setHasFailed] = useState(false);
