@@ -26,8 +26,9 @@ defineLayoutTests('Loading and failures', async ({ page, t, startApp, clickButto
   await page.getByRole('progressbar').waitFor();
   await checkState('sailings-loading', t('sailings.reverse'));
 
-  // An invalid time makes date formatting throw during rendering.
-  await page.evaluate(() => sessionStorage.setItem('stoppedAt', 'invalid'));
+  // Only rendering formats a month, so no timer or event handler meets this error.
+  await page.evaluate(() => delete Date.prototype.getUTCMonth);
+  await app.advanceTime(1);
   await checkState('render-error', t('common.crashed.title'));
 });
 
