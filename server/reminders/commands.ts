@@ -21,7 +21,7 @@ import {
 } from '@dockward/core';
 
 import { evaluateReminders, getDeviceUsage, isStatusOutdated, listOpenTargets } from './evaluate';
-import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord, ReminderSettings } from './records';
+import type { DeviceRecord, ReminderContext, ReminderDatabase, ReminderRecord } from './records';
 import { createRefusal } from './refusals';
 import {
   findNotices,
