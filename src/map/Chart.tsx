@@ -3,14 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChartAttribution } from './ChartAttribution';
-import { ChartError } from './ChartError';
 import { CAMERA_ANIMATION_MS } from './constants';
 import { buildChartStyle } from './style';
 import type { CameraController } from './useCamera';
 import { useChartTheme } from './useChartTheme';
+import { useI18n } from '../hooks/useI18n';
 import type { CameraPosition, ChartViewProps } from '../services/chart';
 import { useServices } from '../services/services';
 import { radius, spacing } from '../theme/tokens';
+import { RetryBanner } from '../ui/RetryBanner';
 
 interface Props extends Pick<ChartViewProps, 'overlays' | 'onPress'> {
   /** Describes the chart to screen readers. */
@@ -34,6 +35,7 @@ export function Chart({
   children,
 }: PropsWithChildren<Props>) {
   const { Chart: ChartView } = useServices();
+  const { t } = useI18n();
   const theme = useChartTheme();
   const isMotionReduced = useReducedMotion();
   const [hasFailed, setHasFailed] = useState(false);
@@ -63,7 +65,13 @@ export function Chart({
         )}
         {header}
         <ScrollView alwaysBounceVertical={false} style={styles.notices} contentContainerStyle={styles.noticesContent}>
-          {hasFailed && <ChartError onRetry={() => setHasFailed(false)} />}
+          {hasFailed && (
+            <RetryBanner
+              title={t('fleet.chart.failedTitle')}
+              body={t('fleet.chart.failedBody')}
+              onRetry={() => setHasFailed(false)}
+            />
+          )}
           {notices}
         </ScrollView>
         {children}

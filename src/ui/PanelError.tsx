@@ -1,5 +1,4 @@
-import { Banner } from './Banner';
-import { Button } from './Button';
+import { RetryBanner } from './RetryBanner';
 import type { Feed } from '../hooks/useFeed';
 import { useI18n } from '../hooks/useI18n';
 
@@ -13,15 +12,5 @@ interface Props {
 export function PanelError({ title, feed: { errorCode, isLoading, refetch } }: Props) {
   const { t } = useI18n();
   if (!errorCode) return null;
-  return (
-    <Banner
-      tone="danger"
-      icon="error-outline"
-      title={title}
-      body={t(`common.errors.${errorCode}`)}
-      action={
-        <Button variant="secondary" icon="refresh" label={t('common.retry')} busy={isLoading} onPress={refetch} />
-      }
-    />
-  );
+  return <RetryBanner title={title} body={t(`common.errors.${errorCode}`)} isRetrying={isLoading} onRetry={refetch} />;
 }

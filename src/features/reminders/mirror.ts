@@ -29,6 +29,10 @@ function listActiveNotices(now: Date): ActiveNotice[] {
     .filter(({ notice }) => notice.status !== 'obsolete');
 }
 
+function createEntry({ id, obstacle, leaveEarlyAt }: Reminder, fireAtMs: number, leaveBy: string): MirroredNotice {
+  return { reminderId: id, fireAtMs, leaveBy, obstacle, hasLeaveEarly: leaveEarlyAt !== null };
+}
+
 function setMirroredNotice(noticeId: string, entry: MirroredNotice | null): void {
   useRemindersStore.setState(({ mirroredNotices: { [noticeId]: _previous, ...others } }) => ({
     mirroredNotices: entry ? { ...others, [noticeId]: entry } : others,
@@ -70,13 +74,8 @@ async function submitNotice(
     // only if that is allowed at the time it is set.
     await notifications.scheduleNotification(notification, new Date(notice.dueAt));
   }
-  const entry = {
-    reminderId: reminder.id,
-    fireAtMs: isDue ? nowMs : epochMs(notice.dueAt),
-    leaveBy: notice.status === 'issued' ? reminder.lastLeaveBy : reminder.leaveBy,
-    obstacle: reminder.obstacle,
-    hasLeaveEarly: reminder.leaveEarlyAt !== null,
-  };
+  const leaveBy = notice.status === 'issued' ? reminder.lastLeaveBy : reminder.leaveBy;
+  const entry = createEntry(reminder, isDue ? nowMs : epochMs(notice.dueAt), leaveBy);
   if (!shallow(entry, previousEntry)) setMirroredNotice(notice.id, entry);
 }
 
@@ -86,9 +85,7 @@ async function presentCorrection({ notifications, clock }: MirrorServices, remin
   if (!correction) return;
 
   await notifications.presentNotification(correction);
-  const { id: reminderId, leaveBy, obstacle } = reminder;
-  const hasLeaveEarly = reminder.leaveEarlyAt !== null;
-  setMirroredNotice(correction.id, { reminderId, fireAtMs: now.getTime(), leaveBy, obstacle, hasLeaveEarly });
+  setMirroredNotice(correction.id, createEntry(reminder, now.getTime(), reminder.leaveBy));
 }
 
 /**
